@@ -1,0 +1,21 @@
+import type { LatLon } from './geo';
+
+export const PLACE_CATEGORIES = ['evCharging', 'fuel', 'parking', 'food', 'restArea'] as const;
+
+export type PlaceCategory = (typeof PLACE_CATEGORIES)[number];
+
+export interface Place extends LatLon {
+  id: string;
+  name: string;
+  /** Null for a named destination of any other kind and for a dropped pin. */
+  category: PlaceCategory | 'town' | 'street' | 'address' | null;
+  address: string | null;
+}
+
+/** Both methods sort by distance from `center` and reject with a `ProviderError`. */
+export interface PlaceSearch {
+  /** The best 20 matches. */
+  searchPlaces(query: string, center: LatLon): Promise<Place[]>;
+  /** The nearest 50 within `radiusM`. */
+  findNearbyPlaces(category: PlaceCategory, center: LatLon, radiusM: number): Promise<Place[]>;
+}

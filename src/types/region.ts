@@ -1,0 +1,49 @@
+import type { ExternalFile } from './files';
+import type { Bounds, LatLon } from './geo';
+import type { ReadableStore } from './store';
+
+export type SqlValue = string | number | null | Uint8Array;
+
+/** A read-only connection to one region file. */
+export interface RegionDatabase {
+  selectRows<Row>(sql: string, parameters?: SqlValue[]): Row[];
+  close(): void;
+}
+
+export interface RegionFile {
+  id: string;
+  sizeBytes: number;
+  /** Shipped with the app, as opposed to imported by the user. */
+  isBundled: boolean;
+}
+
+export interface RegionFileStore {
+  listRegionFiles(): Promise<RegionFile[]>;
+  openRegionFile(id: string): RegionDatabase;
+  /** Copies `file` into the app without validating it. */
+  addRegionFile(file: ExternalFile): Promise<RegionFile>;
+  deleteRegionFile(id: string): Promise<void>;
+}
+
+export interface RegionInfo extends RegionFile {
+  name: string;
+  /** ISO date of the map data, or null when the extract does not state it. */
+  dataDate: string | null;
+  bounds: Bounds;
+}
+
+export interface OpenRegion {
+  info: RegionInfo;
+  database: RegionDatabase;
+}
+
+export interface RegionLookup {
+  /** The regions that cover `position`, preferred first. Each object is stable while it is open. */
+  findRegions(position: LatLon): OpenRegion[];
+}
+
+export interface RegionService extends RegionLookup {
+  store: ReadableStore<{ regions: RegionInfo[] }>;
+  /** Never rejects: an unreadable region must not keep the app from recording. */
+  loadRegions(): Promise<void>;
+}

@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+
+import type { MapContent } from './map';
+import type { Camera } from './settings';
+
+export type MapViewProps = MapContent;
+
+/** Phone-only views, handed in by the entry point. Each fills its parent. */
+export interface PlatformViews {
+  /** Null when the build has no map token. */
+  MapView: ComponentType<MapViewProps> | null;
+  /** The recorder's live picture, without the overlay. */
+  CameraPreview: ComponentType;
+  /** For aiming the mount. Never mounted during a drive. */
+  Viewfinder: ComponentType<{ camera: Camera }>;
+}
