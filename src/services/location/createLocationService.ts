@@ -1,0 +1,63 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Adapters } from '../../types/adapters';
+import type { LocationService, LocationState, TrackingMode } from '../../types/location';
+import type { PermissionService } from '../../types/permissions';
+
+interface Dependencies extends Pick<Adapters, 'device' | 'locationSource' | 'reportError'> {
+  permissions: PermissionService;
+}
+
+/** Runs GPS only while something uses it, and shares the latest fix. */
+export function createLocationService({
+  device,
+  locationSource,
+  permissions,
+  reportError,
+}: Dependencies): LocationService {
+  const store = createStore<LocationState>(() => ({ fix: null }));
+  const backgroundClients = new Set<string>();
+  /** Null after a failed change, so that the next update tries again. */
+  let requestedMode: TrackingMode | null = 'off';
+  let lastModeChange = Promise.resolve();
+
+  function isPermitted(): boolean {
+    return permissions.store.getState().location === 'granted';
+  }
+
+  function selectTrackingMode(): TrackingMode {
+    if (!isPermitted()) return 'off';
+    if (backgroundClients.size > 0) return 'background';
+    return device.getState().isForeground ? 'foreground' : 'off';
+  }
+
+  function updateTrackingMode(): void {
+    const mode = selectTrackingMode();
+    if (mode === requestedMode) return;
+    requestedMode = mode;
+    lastModeChange = lastModeChange
+      .then(() => locationSource.setTrackingMode(mode))
+      .catch((error: unknown) => {
+        requestedMode = null;
+        reportError(error);
+      });
+  }
+
+  locationSource.subscribe((fix) => {
+    if (isPermitted()) store.setState({ fix });
+  });
+  device.subscribe(updateTrackingMode);
+  permissions.store.subscribe(() => {
+    if (!isPermitted() && store.getState().fix) store.setState({ fix: null });
+    updateTrackingMode();
+  });
+
+  return {
+    store,
+    setBackgroundDemand(client, isRequired) {
+      if (isRequired) backgroundClients.add(client);
+      else backgroundClients.delete(client);
+      updateTrackingMode();
+    },
+  };
+}
