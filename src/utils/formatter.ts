@@ -153,3 +153,13 @@ export class Formatter {
     return { value: (value < 100 ? this.decimalFormat : this.integerFormat).format(value), unit };
   }
 }
+
+const formatterCache = new Map<string, Formatter>();
+
+/** Shares one formatter per locale and unit, since creating `Intl` formats is slow on Hermes. */
+export function getFormatter(locale: DeviceLocale, units: SpeedUnits): Formatter {
+  const key = `${locale.languageTag} ${locale.uses24HourClock} ${units}`;
+  const formatter = formatterCache.get(key) ?? new Formatter(locale, units);
+  formatterCache.set(key, formatter);
+  return formatter;
+}

@@ -4,7 +4,9 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   delete: 'Delete',
+  dismiss: 'Dismiss',
   done: 'Done',
+  loading: 'Loading',
   retry: 'Retry',
   save: 'Save',
   openSettings: 'Open phone settings',
@@ -32,6 +34,7 @@ export const common = {
     food: 'Food',
     restArea: 'Rest area',
   },
-  storageUsage: (used: string, limit: string): string => `${used} of ${limit}`,
+  storage: 'Storage',
+  storageLimit: (limit: string): string => `of ${limit}`,
   storageLocked: (size: string): string => `${size} locked`,
 };

@@ -1,0 +1,74 @@
+import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { type ShowToast, ToastContext } from '../../contexts/ToastContext';
+import { radius, spacing } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useSurfaceStyles } from './useSurfaceStyles';
+
+const TOAST_DURATION_MS = 3500;
+
+interface Toast {
+  text: string;
+  tone: 'success' | 'warning';
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const { floating } = useSurfaceStyles();
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast | null>(null);
+  const showToast = useCallback<ShowToast>((text, tone = 'success') => {
+    setToast({ text, tone });
+    AccessibilityInfo.announceForAccessibility(text);
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timerId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timerId);
+  }, [toast]);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && (
+        <View style={[styles.anchor, { top: insets.top + spacing.sm }]}>
+          <View role="status" style={[styles.toast, floating]}>
+            <Icon
+              name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
+              color={toast.tone}
+            />
+            <Text variant="bodyStrong" style={styles.text}>
+              {toast.text}
+            </Text>
+          </View>
+        </View>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    width: '100%',
+    maxWidth: 420,
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+import { touchSize } from '../../theme';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  /** What a screen reader announces. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The base of every control: a role, a label, the minimum touch size and pressed feedback. */
+export function Touchable({
+  label,
+  role = 'button',
+  style,
+  ...props
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: touchSize.standard, minHeight: touchSize.standard },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,32 @@
+import { useStore } from 'zustand';
+
+import { useServices } from '../contexts/ServicesContext';
+import { strings } from '../i18n';
+import { joinQuantity } from '../utils/formatter';
+import { useFormatter } from './useFormatter';
+
+interface StorageUsage {
+  lockedFraction: number;
+  unlockedFraction: number;
+  /** "12.4", or "350 MB" below one gigabyte. */
+  usedText: string;
+  /** "of 20 GB". */
+  limitText: string;
+  /** "2.6 GB locked", or null when nothing is locked. */
+  lockedText: string | null;
+}
+
+export function useStorageUsage(): StorageUsage {
+  const { usedBytes, lockedBytes, limitBytes } = useStore(useServices().storage.store);
+  const formatter = useFormatter();
+  const used = formatter.formatSize(usedBytes);
+  const limit = formatter.formatGigabytes(limitBytes);
+  const locked = joinQuantity(formatter.formatSize(lockedBytes));
+  return {
+    lockedFraction: lockedBytes / limitBytes,
+    unlockedFraction: (usedBytes - lockedBytes) / limitBytes,
+    usedText: usedBytes === 0 || used.unit === limit.unit ? used.value : joinQuantity(used),
+    limitText: strings.common.storageLimit(joinQuantity(limit)),
+    lockedText: lockedBytes > 0 ? strings.common.storageLocked(locked) : null,
+  };
+}
