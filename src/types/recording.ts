@@ -20,6 +20,7 @@ export type RecordingNoticeKind =
   | 'impactLocked'
   | 'hardBrakingLocked'
   | 'eventMarkedOnly'
+  | 'lockFailed'
   | 'batteryLow'
   | 'microphoneDenied'
   | 'cameraUnavailable'

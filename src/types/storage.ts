@@ -1,11 +1,19 @@
 import type { StorageLimitGB } from './settings';
 import type { ReadableStore } from './store';
 
+/**
+ * `pruningDeferred`: the clips that would go are in use, recent, or were unlocked or kept after the
+ * last pruning. They go during the current or next recording.
+ */
+export type OverLimitReason = 'limitUnconfirmed' | 'lockedClips' | 'pruningDeferred';
+
 export interface StorageState {
   /** Saved clips plus the bytes written to the live clip. */
   usedBytes: number;
   lockedBytes: number;
   limitBytes: number;
+  /** Set exactly while `usedBytes` exceeds `limitBytes`. */
+  overLimitReason: OverLimitReason | null;
 }
 
 /** The clips that a lower limit would prune. */
