@@ -4,6 +4,10 @@ export const PLACE_CATEGORIES = ['evCharging', 'fuel', 'parking', 'food', 'restA
 
 export type PlaceCategory = (typeof PLACE_CATEGORIES)[number];
 
+export const MAX_TEXT_RESULT_COUNT = 20;
+export const MAX_NEARBY_RESULT_COUNT = 50;
+export const NEARBY_RADIUS_M = 5000;
+
 export interface Place extends LatLon {
   id: string;
   name: string;

@@ -42,8 +42,31 @@ export interface RegionLookup {
   findRegions(position: LatLon): OpenRegion[];
 }
 
+/** Why a file cannot serve as a region. `older` and `newer` refer to its format version. */
+export type RegionDefect = 'foreign' | 'damaged' | 'older' | 'newer';
+
+export interface UnusableRegion extends RegionFile {
+  defect: RegionDefect;
+}
+
+export type RegionRefusalCause = RegionDefect | 'duplicate' | 'noSpace' | 'copyFailed';
+
+export type RegionImportResult =
+  { status: 'imported'; region: RegionInfo } | { status: 'refused'; cause: RegionRefusalCause };
+
+export interface RegionState {
+  /** Sorted by name. */
+  regions: RegionInfo[];
+  /** Stored files that cannot be opened, listed so that the user can remove them. */
+  unusableRegions: UnusableRegion[];
+}
+
 export interface RegionService extends RegionLookup {
-  store: ReadableStore<{ regions: RegionInfo[] }>;
+  store: ReadableStore<RegionState>;
   /** Never rejects: an unreadable region must not keep the app from recording. */
   loadRegions(): Promise<void>;
+  /** Never rejects. A refused file leaves nothing behind. */
+  importRegion(file: ExternalFile): Promise<RegionImportResult>;
+  /** Rejects, and keeps the region, when it is bundled or its file cannot be deleted. */
+  removeRegion(id: string): Promise<void>;
 }
