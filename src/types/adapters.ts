@@ -36,6 +36,8 @@ export interface Adapters {
   permissionGateway: PermissionGateway;
   recorder: Recorder;
   regionFiles: RegionFileStore;
+  /** Renames the damaged database file, keeping it, and restarts the app with an empty one. */
+  replaceDatabase(): Promise<void>;
   /** Receives errors that the app handled, for the developer's log. Nothing is uploaded. */
   reportError(error: unknown): void;
   screenLock: ScreenLock;

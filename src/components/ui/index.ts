@@ -12,7 +12,6 @@ export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
 export * from './Illustration';
-export * from './index';
 export * from './ListRow';
 export * from './MapPanelLayout';
 export * from './ProgressBar';
