@@ -22,11 +22,35 @@ export interface Route extends RouteSummary {
   segments: RoutePoint[][];
 }
 
+export interface RouteListItem extends RouteSummary {
+  /** Enough points for a thumbnail. */
+  outline: LatLon[][];
+  /** Null when the file has no elevations. */
+  climbM: number | null;
+  descentM: number | null;
+}
+
+export interface ElevationSample {
+  distanceM: number;
+  elevationM: number;
+}
+
+/** What a screen shows of a route. Its size does not depend on `pointCount`. */
+export interface RouteDetail extends RouteListItem {
+  /** At most 5,000 points. */
+  displaySegments: RoutePoint[][];
+  /** Empty when the file has no elevations. */
+  elevationProfile: ElevationSample[];
+  skippedPointCount: number;
+}
+
 export interface RouteService {
   /** Newest first. */
-  store: ReadableStore<{ routes: RouteSummary[] }>;
+  store: ReadableStore<{ routes: RouteListItem[] }>;
   loadRoutes(): void;
   getRoute(routeId: string): Route | null;
+  getRouteDetail(routeId: string): RouteDetail | null;
+  /** Trims `name`. Throws when it is blank. */
   renameRoute(routeId: string, name: string): void;
   deleteRoute(routeId: string): void;
 }

@@ -1,0 +1,88 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { getEncoding } from 'encoding-sniffer/sniffer';
+
+import type { Route } from '../../types/route';
+import { countPoints } from '../../utils/simplifyLine';
+import { normalizeRouteName } from '../routes/routeName';
+import { createGpxVisitor } from './createGpxVisitor';
+import { createTcxVisitor } from './createTcxVisitor';
+import type { RouteDocument, RouteLine } from './routeDocument';
+import { RouteFileError } from './routeFileError';
+import { findRootElement } from './splitXml';
+import { visitXml } from './visitXml';
+
+/** Bytes decoded, or characters parsed, in one step. */
+const DEFAULT_CHUNK_SIZE = 16 * 1024;
+const MIN_POINT_COUNT = 2;
+
+const FORMATS = [
+  { source: 'gpx', rootName: 'gpx', createVisitor: createGpxVisitor },
+  { source: 'tcx', rootName: 'TrainingCenterDatabase', createVisitor: createTcxVisitor },
+] as const;
+
+export interface ParsedRoute extends Pick<Route, 'source' | 'geometryKind' | 'segments'> {
+  /** Empty when the file holds no name. */
+  embeddedName: string;
+  skippedPointCount: number;
+}
+
+function* decodeText(bytes: Uint8Array, chunkSize: number): Generator<void, string> {
+  const decoder = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'UTF-8' }));
+  const chunks: string[] = [];
+  for (let offset = 0; offset < bytes.length; offset += chunkSize) {
+    chunks.push(decoder.decode(bytes.subarray(offset, offset + chunkSize), { stream: true }));
+    yield;
+  }
+  chunks.push(decoder.decode());
+  return chunks.join('');
+}
+
+function getSegments(lines: RouteLine[]): Route['segments'] {
+  return lines.flatMap((line) => line.segments).filter((segment) => segment.length > 0);
+}
+
+function selectName(document: RouteDocument, lines: RouteLine[]): string {
+  const names = lines.map((line) => line.name);
+  const candidates = names.length === 1 ? [names[0], document.name] : [document.name, names[0]];
+  return candidates.map(normalizeRouteName).find((name) => name !== '') ?? '';
+}
+
+/** Uses the tracks or, when they have too few points, the routes. Never joins both. */
+function selectGeometry(document: RouteDocument): Omit<ParsedRoute, 'source'> {
+  const hasTrack = countPoints(getSegments(document.tracks)) >= MIN_POINT_COUNT;
+  const lines = hasTrack ? document.tracks : document.routes;
+  const segments = getSegments(lines);
+  if (countPoints(segments) < MIN_POINT_COUNT) {
+    const hasLinePoints = getSegments([...document.tracks, ...document.routes]).length > 0;
+    const hasOnlyWaypoints = document.waypointCount > 0 && !hasLinePoints;
+    throw new RouteFileError({ cause: hasOnlyWaypoints ? 'waypointsOnly' : 'tooFewPoints' });
+  }
+  return {
+    geometryKind: hasTrack ? 'track' : 'route',
+    segments,
+    embeddedName: selectName(document, lines),
+    skippedPointCount: lines.reduce((count, line) => count + line.skippedPointCount, 0),
+  };
+}
+
+/**
+ * Reads a GPX or TCX file in short steps, some of which yield the fraction read.
+ * Throws `RouteFileError` when the file holds no usable route.
+ */
+export function* parseRouteFile(
+  bytes: Uint8Array,
+  chunkSize = DEFAULT_CHUNK_SIZE,
+): Generator<number | void, ParsedRoute> {
+  const xml = yield* decodeText(bytes, chunkSize);
+  if (!/\S/.test(xml)) throw new RouteFileError({ cause: 'empty' });
+
+  const root = findRootElement(xml);
+  const localRootName = root.name.slice(root.name.indexOf(':') + 1);
+  const format = FORMATS.find(({ rootName }) => rootName === localRootName);
+  if (!format) throw new RouteFileError({ cause: 'unknownFormat' });
+
+  const document: RouteDocument = { name: '', tracks: [], routes: [], waypointCount: 0 };
+  const options = { rootIndex: root.startIndex, fragmentLength: chunkSize };
+  yield* visitXml(xml, format.createVisitor(document), options);
+  return { source: format.source, ...selectGeometry(document) };
+}

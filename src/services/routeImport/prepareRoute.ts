@@ -1,0 +1,45 @@
+import type { RouteListItem } from '../../types/route';
+import { getBounds } from '../../utils/geo';
+import { countPoints, simplifySegmentsInSteps } from '../../utils/simplifyLine';
+import type { RouteContent } from '../routes/createRouteRepository';
+import { normalizeRouteName } from '../routes/routeName';
+import { encodeSegments } from '../routes/segmentCodec';
+import { measureRoute } from './measureRoute';
+import { parseRouteFile } from './parseRouteFile';
+
+const MAX_DISPLAY_POINT_COUNT = 5000;
+const MAX_OUTLINE_POINT_COUNT = 150;
+
+export interface PreparedRoute {
+  route: Omit<RouteListItem, 'id' | 'importedAt'>;
+  content: RouteContent;
+}
+
+/** Turns a file into the values to store, in short steps. See `parseRouteFile`. */
+export function* prepareRoute(
+  bytes: Uint8Array,
+  fileName: string,
+): Generator<number | void, PreparedRoute> {
+  const { segments, embeddedName, skippedPointCount, ...kind } = yield* parseRouteFile(bytes);
+  const { elevationProfile, ...measurements } = yield* measureRoute(segments);
+  const displaySegments = yield* simplifySegmentsInSteps(segments, MAX_DISPLAY_POINT_COUNT);
+  const outline = yield* simplifySegmentsInSteps(displaySegments, MAX_OUTLINE_POINT_COUNT);
+  const fileBaseName = fileName.replace(/(.)\.(?:gpx|tcx)(?:\.(?:xml|txt))?$/i, '$1');
+  return {
+    route: {
+      ...kind,
+      ...measurements,
+      name: embeddedName || normalizeRouteName(fileBaseName),
+      pointCount: countPoints(segments),
+      bounds: getBounds(displaySegments.flat()),
+      outline: outline.map((segment) => segment.map(({ lat, lon }) => ({ lat, lon }))),
+    },
+    content: {
+      embeddedName,
+      skippedPointCount,
+      elevationProfile,
+      displayPoints: yield* encodeSegments(displaySegments),
+      points: yield* encodeSegments(segments),
+    },
+  };
+}
