@@ -66,6 +66,31 @@ CREATE TABLE `trips` (
 	`stop_reason` text
 );
 --> statement-breakpoint
+CREATE TABLE `route_contents` (
+	`route_id` text PRIMARY KEY NOT NULL,
+	`embedded_name` text NOT NULL,
+	`skipped_point_count` integer NOT NULL,
+	`elevation_profile` text NOT NULL,
+	`display_points` blob NOT NULL,
+	`points` blob NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `routes` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`name` text NOT NULL,
+	`source` text NOT NULL,
+	`geometry_kind` text NOT NULL,
+	`point_count` integer NOT NULL,
+	`distance_m` real NOT NULL,
+	`climb_m` real,
+	`descent_m` real,
+	`bounds` text NOT NULL,
+	`outline` text NOT NULL,
+	`imported_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `routes_id_unique` ON `routes` (`id`);--> statement-breakpoint
 CREATE TABLE `recent_searches` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
