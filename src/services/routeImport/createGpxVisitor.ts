@@ -1,4 +1,5 @@
 import type { RoutePoint } from '../../types/route';
+import type { XmlAttributes } from './createFragmentParser';
 import {
   appendPoint,
   hasValidPosition,
@@ -8,7 +9,7 @@ import {
   type RouteLine,
   startLine,
 } from './routeDocument';
-import type { XmlAttributes, XmlVisitor } from './visitXml';
+import type { XmlVisitor } from './visitXml';
 
 function parsePoint({ lat, lon }: XmlAttributes): RoutePoint {
   return { lat: parseNumber(lat), lon: parseNumber(lon), ele: null };
@@ -35,6 +36,8 @@ export function createGpxVisitor(document: RouteDocument): XmlVisitor {
   }
 
   return {
+    elementNames: ['gpx', 'trk', 'trkseg', 'trkpt', 'rte', 'rtept', 'rpt', 'name', 'ele'],
+
     openElement(path, attributes) {
       const name = path[path.length - 1];
       if (path.length === 2) return openTopLevelElement(name, attributes);

@@ -11,6 +11,7 @@ import type { XmlVisitor } from './visitXml';
 
 /** A multisport session keeps the laps between its activities in `Transition` elements. */
 const LINE_ELEMENTS = ['Course', 'Activity', 'Transition', 'Run'];
+const CONTENT_ELEMENTS = ['TrainingCenterDatabase', 'Name', 'CoursePoint', 'Track', 'Trackpoint', 'LatitudeDegrees', 'LongitudeDegrees', 'AltitudeMeters'];
 
 /** Fills `document` from the elements of a TCX file. Each `Track` is one segment. */
 export function createTcxVisitor(document: RouteDocument): XmlVisitor {
@@ -19,6 +20,8 @@ export function createTcxVisitor(document: RouteDocument): XmlVisitor {
   let point: RoutePoint | null = null;
 
   return {
+    elementNames: [...LINE_ELEMENTS, ...CONTENT_ELEMENTS],
+
     openElement(path) {
       const name = path[path.length - 1];
       if (name === 'Trackpoint') point = { lat: NaN, lon: NaN, ele: null };

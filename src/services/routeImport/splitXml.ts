@@ -1,18 +1,9 @@
 import type { RouteRejection } from '../../types/routeImport';
 import { RouteFileError } from './routeFileError';
+import { CDATA, COMMENT, DOCTYPE, INSTRUCTION, TAG } from './xmlPatterns';
 
 /** GPX and TCX files nest about 10 elements deep. */
 const MAX_DEPTH = 64;
-
-const DOUBLE_QUOTED = /"[^"<&]*(?:&#?\w+;[^"<&]*)*"/.source;
-const SINGLE_QUOTED = /'[^'<&]*(?:&#?\w+;[^'<&]*)*'/.source;
-const ATTRIBUTES = `[^"'<>]*(?:(?:${DOUBLE_QUOTED}|${SINGLE_QUOTED})[^"'<>]*)*`;
-/** Captures the slash of an end tag, and the tag name. */
-const TAG = `<(/?)([^\\s<>/!?"']+)(?=[\\s/>])${ATTRIBUTES}>`;
-const COMMENT = /<!--[\s\S]*?-->/.source;
-const CDATA = /<!\[CDATA\[[\s\S]*?\]\]>/.source;
-const INSTRUCTION = /<\?[\s\S]*?\?>/.source;
-const DOCTYPE = /<!DOCTYPE[^>[]*(?:\[[^\]]*\]\s*)?>/.source;
 
 /** A range of the document that starts and ends between tags. */
 export interface XmlFragment {

@@ -1,48 +1,12 @@
-import { XMLParser, XMLValidator } from 'fast-xml-parser';
-
-import { RouteFileError } from './routeFileError';
-import { getLineNumber, splitXml, type XmlFragment } from './splitXml';
-
-export type XmlAttributes = Partial<Record<string, string>>;
+import { createFragmentParser, type XmlAttributes, type XmlNode } from './createFragmentParser';
+import { splitXml } from './splitXml';
 
 /** `path` lists the open elements from the root down, without namespace prefixes. */
 export interface XmlVisitor {
+  /** The elements that the visitor reads. Others may be left out. */
+  elementNames: string[];
   openElement(path: string[], attributes: XmlAttributes): void;
   closeElement(path: string[], text: string): void;
-}
-
-/** With `preserveOrder`, a node's first key is its element name or `#text`. */
-type XmlNode = Record<string, XmlNode[]> & { '#text'?: string; ':@'?: XmlAttributes };
-
-const parser = new XMLParser({
-  preserveOrder: true,
-  removeNSPrefix: true,
-  ignoreAttributes: false,
-  attributeNamePrefix: '',
-  ignorePiTags: true,
-  parseTagValue: false,
-  trimValues: false,
-  // Also enables numeric character references.
-  htmlEntities: true,
-  jPath: false,
-});
-
-/** Makes a fragment a document of its own by repeating the tags that are open at its ends. */
-function parseFragment(xml: string, fragment: XmlFragment): XmlNode[] {
-  const startTags = fragment.openNamesAtStart.map((name) => `<${name}>`);
-  const endTags = fragment.openNamesAtEnd.map((name) => `</${name}>`).reverse();
-  // The library reads one character at a time, and indentation is up to half of a file.
-  const body = xml
-    .slice(fragment.startIndex, fragment.endIndex)
-    .replace(/(?:\r\n?|\n)[ \t]*/g, '\n');
-  const document = [...startTags, body, ...endTags].join('');
-
-  const validation = XMLValidator.validate(document);
-  if (validation !== true) {
-    const lineNumber = getLineNumber(xml, fragment.startIndex) + validation.err.line - 1;
-    throw new RouteFileError({ cause: 'damaged', lineNumber });
-  }
-  return parser.parse(document.replace(/\n</g, '<'));
 }
 
 /**
@@ -54,6 +18,7 @@ export function* visitXml(
   visitor: XmlVisitor,
   { rootIndex, fragmentLength }: { rootIndex: number; fragmentLength: number },
 ): Generator<number, void> {
+  const parseFragment = createFragmentParser(xml, visitor.elementNames);
   const path: string[] = [];
   const texts: string[] = [];
 
@@ -90,7 +55,7 @@ export function* visitXml(
   }
 
   for (const fragment of splitXml(xml, rootIndex, fragmentLength)) {
-    const nodes = parseFragment(xml, fragment);
+    const nodes = parseFragment(fragment);
     visitNodes(nodes, 0, fragment.openNamesAtStart.length, fragment.openNamesAtEnd.length);
     yield fragment.endIndex / xml.length;
   }
