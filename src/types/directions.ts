@@ -2,8 +2,18 @@ import type { LatLon } from './geo';
 
 export const MAX_WAYPOINT_COUNT = 25;
 
+/** `roundabout` is at the entry. `roundaboutExit` follows it, where the route leaves the circle. */
 export type ManeuverType =
-  'depart' | 'turn' | 'fork' | 'onRamp' | 'offRamp' | 'merge' | 'roundabout' | 'ferry' | 'arrive';
+  | 'depart'
+  | 'turn'
+  | 'fork'
+  | 'onRamp'
+  | 'offRamp'
+  | 'merge'
+  | 'roundabout'
+  | 'roundaboutExit'
+  | 'ferry'
+  | 'arrive';
 
 export type ManeuverModifier =
   | 'straight'
