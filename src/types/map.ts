@@ -12,7 +12,10 @@ export interface MapPadding {
 export type MapCamera =
   | { kind: 'center'; center: LatLon; zoom: number; padding?: MapPadding }
   | { kind: 'bounds'; bounds: Bounds; padding: MapPadding }
-  /** Glides with the `position` prop, heading up. `padding` places the marker in the view. */
+  /**
+   * Glides with the `position` prop, heading up. `padding` places the marker in the view.
+   * A gesture pauses it for a few seconds.
+   */
   | { kind: 'follow'; zoom: number; pitchDeg: number; padding?: MapPadding };
 
 export interface MapLine {
@@ -44,7 +47,7 @@ export interface MapContent {
   positionMarker?: 'dot' | 'arrow';
   /** False for a thumbnail map that ignores gestures. True by default. */
   isInteractive?: boolean;
-  /** Keeps the attribution line clear of sheets and panels. */
+  /** Keeps the attribution, in the bottom left corner, clear of sheets and panels. */
   attributionInset?: Partial<MapPadding>;
   onPinPress?: (pinId: string) => void;
   onLinePress?: (lineId: string) => void;

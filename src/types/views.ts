@@ -1,9 +1,7 @@
 import type { ComponentType } from 'react';
 
-import type { MapContent } from './map';
+import type { MapViewProps } from './mapView';
 import type { Camera } from './settings';
-
-export type MapViewProps = MapContent;
 
 /** Phone-only views, handed in by the entry point. Each fills its parent. */
 export interface PlatformViews {

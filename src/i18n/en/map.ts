@@ -1,1 +1,8 @@
-export const map = {};
+export const map = {
+  unavailableTitle: 'Map unavailable',
+  unavailableMessage: 'Recording, search and directions still work.',
+  position: 'Your position',
+  start: 'Start',
+  destination: 'Destination',
+  event: 'Marked event',
+};

@@ -1,0 +1,101 @@
+import { type MapState, MapView, MarkerView, ShapeSource } from '@rnmapbox/maps';
+import { type ComponentProps, type ReactElement, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { LINE_HIT_RADIUS_PX } from '../../components/map/lineLayers';
+import { toCoordinate, toLatLon } from '../../components/map/mercator';
+import { useMarkerPosition } from '../../components/map/useMarkerPosition';
+import type { MapMarker, MapViewProps } from '../../types/mapView';
+import { MapboxCamera } from './MapboxCamera';
+import { MapboxLineLayer } from './MapboxLineLayer';
+
+const DARK_STYLE_URL = 'mapbox://styles/mapbox/dark-v11';
+const LIGHT_STYLE_URL = 'mapbox://styles/mapbox/light-v11';
+const LOGO_WIDTH = 88;
+const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
+
+type PressFeature = Parameters<NonNullable<ComponentProps<typeof MapView>['onPress']>>[0];
+
+function MapboxMarker({ marker }: { marker: MapMarker }): ReactElement {
+  return (
+    <MarkerView
+      coordinate={toCoordinate(useMarkerPosition(marker))}
+      anchor={ANCHORS[marker.anchor]}
+      isSelected={marker.isRaised}
+      pointerEvents={marker.isPressable ? 'auto' : 'none'}
+      allowOverlap
+    >
+      {marker.content}
+    </MarkerView>
+  );
+}
+
+export function MapboxMap(props: MapViewProps): ReactElement {
+  const { cameraMove, layers, isInteractive, attributionOffset, onLinePress } = props;
+  const mapRef = useRef<MapView>(null);
+  const hasGestureMovedRef = useRef(false);
+
+  async function reportLinePress({ properties }: PressFeature): Promise<void> {
+    if (!onLinePress) return;
+    const { screenPointX: x, screenPointY: y } = properties;
+    const radius = LINE_HIT_RADIUS_PX;
+    const hits = await mapRef.current?.queryRenderedFeaturesInRect(
+      [y - radius, x - radius, y + radius, x + radius],
+      [],
+      layers.map((layer) => layer.id),
+    );
+    const lineId: string | undefined = hits?.features[0]?.properties?.lineId;
+    if (lineId !== undefined) onLinePress(lineId);
+  }
+
+  function reportGestureMove({ gestures }: MapState): void {
+    if (!gestures.isGestureActive) return;
+    hasGestureMovedRef.current = true;
+    props.onGestureMove();
+  }
+
+  // On Android the idle event does not say whether a gesture preceded it.
+  function reportGestureEnd({ properties }: MapState): void {
+    if (!hasGestureMovedRef.current) return;
+    hasGestureMovedRef.current = false;
+    props.onGestureEnd(toLatLon(properties.center));
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={styles.map}
+      styleURL={props.isDark ? DARK_STYLE_URL : LIGHT_STYLE_URL}
+      projection="mercator"
+      // Android's SurfaceView ignores rounded corners and the stacking order of an inset.
+      surfaceView={false}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scaleBarEnabled={false}
+      logoPosition={attributionOffset}
+      attributionPosition={{ ...attributionOffset, left: attributionOffset.left + LOGO_WIDTH }}
+      onPress={reportLinePress}
+      onLongPress={({ geometry }) => props.onLongPress?.(toLatLon(geometry.coordinates))}
+      onCameraChanged={reportGestureMove}
+      onMapIdle={reportGestureEnd}
+    >
+      {cameraMove && <MapboxCamera move={cameraMove} />}
+      {/* A source serializes its shape on every render, which changing child layers would cause. */}
+      {props.sources.map(({ id, shape }) => (
+        <ShapeSource key={id} id={id} shape={shape} lineMetrics />
+      ))}
+      {layers.map((layer) => (
+        <MapboxLineLayer key={layer.id} layer={layer} />
+      ))}
+      {props.markers.map((marker) => (
+        <MapboxMarker key={marker.id} marker={marker} />
+      ))}
+    </MapView>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1 },
+});
