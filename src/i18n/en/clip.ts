@@ -1,1 +1,58 @@
-export const clip = {};
+export const clip = {
+  title: 'Clip',
+  position: (number: number, count: number): string => `Clip ${number} of ${count}`,
+  frameRate: (fps: string): string => `${fps} fps`,
+  play: 'Play',
+  pause: 'Pause',
+  previous: 'Previous clip',
+  next: 'Next clip',
+  skipBack: (seconds: number): string => `Back ${seconds} seconds`,
+  skipForward: (seconds: number): string => `Forward ${seconds} seconds`,
+  rates: { 1: '1×', 0.5: '½×', 0.25: '¼×' },
+  playbackSpeed: (rate: string): string => `Playback speed ${rate}`,
+  enterFullScreen: 'Full screen',
+  exitFullScreen: 'Exit full screen',
+  showControls: 'Show controls',
+  hideControls: 'Hide controls',
+  scrubber: 'Position in clip',
+  scrubberValue: (position: string, duration: string): string => `${position} of ${duration}`,
+  speed: 'Speed',
+  heading: 'Heading',
+  time: 'Time',
+  noTelemetry: {
+    title: 'No GPS data in this clip',
+    detail: 'Location was off or had no signal.',
+  },
+  share: 'Share',
+  save: 'Save',
+  saveToPhotos: 'Save to Photos',
+  savedToPhotos: 'Saved to Photos',
+  photosDenied: {
+    title: 'Photos access is off',
+    detail: 'Allow Wayreel to add to Photos in phone settings. You can still share the clip.',
+  },
+  problems: {
+    missingFile: {
+      title: 'The video file is missing',
+      detail: 'It was removed outside Wayreel. You can delete this entry.',
+    },
+    unplayable: {
+      title: 'This video can’t be played',
+      detail: 'The file may be damaged. Share it to try a repair tool.',
+    },
+    stillRecording: {
+      title: 'This clip is still recording',
+      detail: 'You can watch and share it as soon as it ends.',
+    },
+    microphoneInUse: {
+      title: 'Sound is being recorded',
+      detail: 'Playing a clip would cut the sound of your drive.',
+    },
+  },
+  openDrive: 'Back to drive',
+  muteAndPlay: 'Turn mic off and play',
+  notFound: {
+    title: 'This clip isn’t on your phone',
+    detail: 'It was deleted, or replaced by newer video.',
+  },
+};
