@@ -2,6 +2,7 @@ import simplify from 'simplify-js';
 
 import type { LatLon } from '../types/geo';
 import { getTurnAngleDeg } from './geo';
+import { runToCompletion } from './runToCompletion';
 
 const METERS_PER_DEGREE = 111_195;
 /** Bounds the time and recursion depth of Douglas-Peucker, which is quadratic at worst. */
@@ -100,8 +101,5 @@ export function simplifySegments<Point extends LatLon>(
   segments: Point[][],
   maxPointCount: number,
 ): Point[][] {
-  const steps = simplifySegmentsInSteps(segments, maxPointCount);
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  return runToCompletion(simplifySegmentsInSteps(segments, maxPointCount));
 }

@@ -28,8 +28,11 @@ const parser = new XMLParser({
 function createUnreadMarkupPattern(elementNames: string[]): RegExp {
   const unreadName = `(?!(?:\\w+:)?(?:${elementNames.join('|')})>)([A-Za-z]\\w*(?::\\w+)?)`;
   const unreadElement = `<${unreadName}>[^<&]*</\\2>`;
-  const indentation = /(?:\r\n?|\n)[ \t]*(?=<)/.source;
-  return new RegExp([`(${CDATA})`, COMMENT, INSTRUCTION, unreadElement, indentation].join('|'), 'g');
+  const indentation = /(?<=>)[\r\n]\s*(?=<|$)/.source;
+  return new RegExp(
+    [`(${CDATA})`, COMMENT, INSTRUCTION, unreadElement, indentation].join('|'),
+    'g',
+  );
 }
 
 /** Removing an element can leave its parent empty, so this repeats until nothing matches. */
@@ -56,10 +59,16 @@ function findFaultLineNumber(xml: string, fragment: XmlFragment): number {
  * Returns a function that validates and parses one fragment of `xml`. fast-xml-parser reads one
  * character at a time and most of a recorded file is times and sensor values, so those go first.
  */
-export function createFragmentParser(xml: string, elementNames: string[]): (fragment: XmlFragment) => XmlNode[] {
+export function createFragmentParser(
+  xml: string,
+  elementNames: string[],
+): (fragment: XmlFragment) => XmlNode[] {
   const unreadMarkup = createUnreadMarkupPattern(elementNames);
   return (fragment) => {
-    const text = removeUnreadMarkup(xml.slice(fragment.startIndex, fragment.endIndex), unreadMarkup);
+    const text = removeUnreadMarkup(
+      xml.slice(fragment.startIndex, fragment.endIndex),
+      unreadMarkup,
+    );
     const document = wrapFragment(text, fragment);
     if (XMLValidator.validate(document) === true) return parser.parse(document);
     throw new RouteFileError({ cause: 'damaged', lineNumber: findFaultLineNumber(xml, fragment) });

@@ -41,7 +41,12 @@ export function createRouteImportService(dependencies: Dependencies): RouteImpor
 
   async function readRoute(file: ExternalFile, signal: AbortSignal): Promise<PreparedRoute | null> {
     if (file.sizeBytes > MAX_FILE_SIZE_BYTES) throw new RouteFileError({ cause: 'tooLarge' });
-    const bytes = await file.readBytes();
+    // A file in a cloud drive is downloaded when it is read, which can take any time.
+    const aborted = new Promise<null>((resolve) =>
+      signal.addEventListener('abort', () => resolve(null)),
+    );
+    const bytes = await Promise.race([file.readBytes(), aborted]);
+    if (!bytes) return null;
     // An Android content provider can report a wrong size, or none.
     if (bytes.length > MAX_FILE_SIZE_BYTES) throw new RouteFileError({ cause: 'tooLarge' });
     const onProgress = (fraction: number): void => publishProgress(file.name, fraction);

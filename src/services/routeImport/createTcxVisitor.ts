@@ -11,7 +11,16 @@ import type { XmlVisitor } from './visitXml';
 
 /** A multisport session keeps the laps between its activities in `Transition` elements. */
 const LINE_ELEMENTS = ['Course', 'Activity', 'Transition', 'Run'];
-const CONTENT_ELEMENTS = ['TrainingCenterDatabase', 'Name', 'CoursePoint', 'Track', 'Trackpoint', 'LatitudeDegrees', 'LongitudeDegrees', 'AltitudeMeters'];
+const CONTENT_ELEMENTS = [
+  'TrainingCenterDatabase',
+  'Name',
+  'CoursePoint',
+  'Track',
+  'Trackpoint',
+  'LatitudeDegrees',
+  'LongitudeDegrees',
+  'AltitudeMeters',
+];
 
 /** Fills `document` from the elements of a TCX file. Each `Track` is one segment. */
 export function createTcxVisitor(document: RouteDocument): XmlVisitor {
