@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { mkdirSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildCachedRegion } from './buildCachedRegion';
@@ -16,15 +16,24 @@ export async function buildLocalRegions(
   directory = 'regions',
 ): Promise<LocalRegion[]> {
   const extractNames = readdirSync(directory).filter((name) => /^[^.].*\.pbf$/i.test(name));
+  const outputDirectory = path.resolve(directory, 'built');
+  mkdirSync(outputDirectory, { recursive: true });
+
   const regions: LocalRegion[] = [];
   for (const extractName of extractNames.sort()) {
     const extractPath = path.resolve(directory, extractName);
-    const regionPath = await buildCachedRegion(extractPath, path.join(directory, 'built'), (text) =>
+    const regionPath = await buildCachedRegion(extractPath, outputDirectory, (text) =>
       reportProgress(`${extractName}: ${text}`),
     ).catch((cause: Error) => {
       throw new Error(`${extractName}: ${cause.message}`, { cause });
     });
     regions.push({ extractPath, regionPath });
+  }
+
+  // The phone bundle includes every file here, so the region of a removed extract must go too.
+  for (const fileName of readdirSync(outputDirectory)) {
+    const filePath = path.join(outputDirectory, fileName);
+    if (!regions.some(({ regionPath }) => regionPath === filePath)) rmSync(filePath);
   }
   return regions;
 }

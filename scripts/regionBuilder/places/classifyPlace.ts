@@ -107,9 +107,7 @@ function getCategory(tags: OsmTags): PlaceCategory | null {
     (tags.highway && CATEGORY_BY_TAG[`highway=${tags.highway}`]) ||
     (tags.tourism && CATEGORY_BY_TAG[`tourism=${tags.tourism}`]);
   if (!category || PRIVATE_ACCESS.test(tags.access ?? '') || tags.disused === 'yes') return null;
-  const isBicycleCharger = category === 'evCharging' && tags.bicycle === 'yes' && !tags.motorcar;
-  const excludesCars = category !== 'parking' && tags.motorcar === 'no';
-  return isBicycleCharger || excludesCars ? null : category;
+  return tags.motorcar === 'no' && tags.motorcycle !== 'yes' ? null : category;
 }
 
 /** The user's name for the place: its name, else its brand, else its operator. */

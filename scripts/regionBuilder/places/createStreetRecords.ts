@@ -63,7 +63,8 @@ function createStreetRecord({ points }: StreetPart, geocoder: Geocoder): PlaceRe
   const contextTexts = new Set([locality, ...houses].map(({ contextText }) => contextText));
   return {
     name,
-    category: 'street',
+    // A name that only addresses bear, often a misspelling, is no result without a house number.
+    category: houses.length === points.length ? 'address' : 'street',
     address: locality.name,
     lat,
     lon,

@@ -1,7 +1,7 @@
 import type { LatLon } from '../../../src/types/geo';
 import { getBounds, getDistanceM } from '../../../src/utils/geo';
 
-const MAX_TILE_SIZE = 1024;
+const MAX_TILE_SIZE = 512;
 
 /** Halves `points` along their longer side until each tile is small enough. */
 export function splitIntoTiles<Point extends LatLon>(points: Point[]): Point[][] {

@@ -1,7 +1,11 @@
 import type { Database, SqlValue } from 'sql.js';
 
-import { NAME_SEPARATOR, toMicrodegrees } from '../../../src/services/places/placeFormat';
-import { splitQuery } from '../../../src/services/places/searchWords';
+import {
+  NAME_SEPARATOR,
+  toMicrodegrees,
+  WORD_FIELDS,
+} from '../../../src/services/places/placeFormat';
+import { splitQuery, splitWords } from '../../../src/services/places/searchWords';
 import { PLACE_CATEGORIES } from '../../../src/types/place';
 import { getBounds } from '../../../src/utils/geo';
 import type { ReadOsmElements, ReportProgress } from '../osm';
@@ -16,13 +20,14 @@ import { splitIntoTiles } from './splitIntoTiles';
 const SCHEMA = `
   CREATE TABLE places (
     id INTEGER PRIMARY KEY, lat INTEGER, lon INTEGER, prominence REAL,
-    name_words TEXT, context_words TEXT, name TEXT, category TEXT, address TEXT);
+    name_words TEXT, keywords TEXT, context_words TEXT,
+    name TEXT, category TEXT, address TEXT);
   CREATE TABLE place_tiles (
     id INTEGER PRIMARY KEY, prominence REAL,
     south INTEGER, west INTEGER, north INTEGER, east INTEGER);
   CREATE TABLE place_words (
-    tile_id INTEGER, word TEXT, place_id INTEGER,
-    PRIMARY KEY (tile_id, word, place_id)) WITHOUT ROWID;
+    tile_id INTEGER, field INTEGER, word TEXT, place_id INTEGER,
+    PRIMARY KEY (tile_id, field, word, place_id)) WITHOUT ROWID;
   CREATE TABLE common_prefixes (prefix TEXT PRIMARY KEY, entry_count INTEGER) WITHOUT ROWID;
   CREATE TABLE addresses (
     street_id INTEGER, number_words TEXT, number TEXT, lat INTEGER, lon INTEGER,
@@ -34,16 +39,12 @@ const SCHEMA = `
 
 const MIN_COMMON_ENTRY_COUNT = 30;
 
-interface PlaceWords {
-  nameWords: string;
-  contextWords: string;
-  indexWords: string[];
-}
+type PlaceWords = Record<keyof typeof WORD_FIELDS, string[]>;
 
 function insertRows(database: Database, table: string, rows: SqlValue[][]): void {
   if (rows.length === 0) return;
   const placeholders = rows[0].map(() => '?').join();
-  // A house number that is mapped twice keeps its first position.
+  // A repeated word or house number keeps its first row.
   const statement = database.prepare(`INSERT OR IGNORE INTO ${table} VALUES (${placeholders})`);
   for (const row of rows) statement.run(row);
   statement.free();
@@ -54,20 +55,23 @@ function joinWords(words: string[]): string {
   return ` ${words.join(' ')} `;
 }
 
+/** Each word belongs to the first field that has it. */
 function getPlaceWords({ searchNames, keywords, contextText }: PlaceRecord): PlaceWords {
-  const completeNames = new Set(searchNames.map((name) => splitQuery(name).join(' ')));
-  const wordsInNames = [...completeNames].flatMap((name) => name.split(' '));
-  const nameWords = getIndexWords([...searchNames, keywords.replaceAll('_', ' ')].join(' '));
-  const contextWords = getIndexWords(contextText).filter((word) => !nameWords.includes(word));
-  return {
-    nameWords: joinWords([
-      ...[...completeNames].flatMap((name) => [NAME_SEPARATOR, name]),
-      NAME_SEPARATOR,
-      ...nameWords.filter((word) => !wordsInNames.includes(word)),
-    ]),
-    contextWords: joinWords(contextWords),
-    indexWords: [...nameWords, ...contextWords],
-  };
+  const name = getIndexWords(searchNames.join(' '));
+  const keyword = splitWords(keywords).filter((word) => !name.includes(word));
+  const context = getIndexWords(contextText).filter((word) => !name.includes(word));
+  return { name, keyword, context };
+}
+
+/** Each complete name between separators, then the remaining `words`. */
+function joinNameWords(searchNames: string[], words: string[]): string {
+  const completeNames = [...new Set(searchNames.map((name) => splitQuery(name).join(' ')))];
+  const wordsInNames = completeNames.flatMap((name) => name.split(' '));
+  return joinWords([
+    ...completeNames.flatMap((name) => [NAME_SEPARATOR, name]),
+    NAME_SEPARATOR,
+    ...words.filter((word) => !wordsInNames.includes(word)),
+  ]);
 }
 
 function writeTile(database: Database, tileId: number, firstId: number, tile: PlaceRecord[]): void {
@@ -81,10 +85,17 @@ function writeTile(database: Database, tileId: number, firstId: number, tile: Pl
   tile.forEach((record, index) => {
     const id = firstId + index;
     const { name, category, address, prominence } = record;
-    const { nameWords, contextWords, indexWords } = getPlaceWords(record);
+    const words = getPlaceWords(record);
+    const texts = [
+      joinNameWords(record.searchNames, words.name),
+      joinWords(words.keyword),
+      joinWords(words.context),
+    ];
     const position = [record.lat, record.lon].map(toMicrodegrees);
-    placeRows.push([id, ...position, prominence, nameWords, contextWords, name, category, address]);
-    for (const word of indexWords) wordRows.push([tileId, word, id]);
+    placeRows.push([id, ...position, prominence, ...texts, name, category, address]);
+    for (const field of ['name', 'keyword', 'context'] as const) {
+      for (const word of words[field]) wordRows.push([tileId, WORD_FIELDS[field], word, id]);
+    }
     for (const { houseNumber, lat, lon } of record.houses) {
       const numberWords = joinWords(splitQuery(houseNumber));
       addressRows.push([id, numberWords, houseNumber, ...[lat, lon].map(toMicrodegrees)]);

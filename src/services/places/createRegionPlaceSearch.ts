@@ -13,12 +13,15 @@ import { splitQuery } from './searchWords';
 import { selectMatchingRows, sortByCost } from './selectMatchingRows';
 import { selectNearbyRows } from './selectNearbyRows';
 import { sortByDistance } from './sortByDistance';
+import { MATCH_FACTORS, type RankedRow } from './textQueries';
 
 /** Further words of a query are ignored. */
 const MAX_QUERY_WORD_COUNT = 12;
 
 /** Overlapping regions of different dates can position the same place slightly differently. */
 const SAME_PLACE_DISTANCE_M = 25;
+
+const MAX_PARTIAL_MATCH_RATIO = 4;
 
 function removeDuplicates(places: Place[]): Place[] {
   const uniquePlaces: Place[] = [];
@@ -29,6 +32,16 @@ function removeDuplicates(places: Place[]): Place[] {
     if (!isDuplicate) uniquePlaces.push(place);
   }
   return uniquePlaces;
+}
+
+/**
+ * Results are listed by distance, so near partial matches would precede a far better one. Drops
+ * those that rank far behind the best full match. `rows` are sorted by cost.
+ */
+function removeWeakMatches(rows: RankedRow[]): RankedRow[] {
+  const isFullMatch = ({ factor }: RankedRow): boolean => factor <= MATCH_FACTORS.wordPrefixes;
+  const maxCost = (rows.find(isFullMatch)?.cost ?? Infinity) * MAX_PARTIAL_MATCH_RATIO ** 2;
+  return rows.filter((row) => isFullMatch(row) || row.cost <= maxCost);
 }
 
 export function createRegionPlaceSearch({ regions }: { regions: RegionLookup }): PlaceSearch {
@@ -45,7 +58,7 @@ export function createRegionPlaceSearch({ regions }: { regions: RegionLookup }):
       if (words.length === 0) return [];
       const origin = createSearchOrigin(center);
       const rows = databases.flatMap((database) => selectMatchingRows(database, words, origin));
-      const bestPlaces = removeDuplicates(sortByCost(rows).map(toPlace));
+      const bestPlaces = removeDuplicates(removeWeakMatches(sortByCost(rows)).map(toPlace));
       return sortByDistance(bestPlaces.slice(0, MAX_TEXT_RESULT_COUNT), center);
     },
 
