@@ -15,6 +15,8 @@ export interface DriveSession {
   isActive: boolean;
   /** The last trip recorded on the current or just ended drive. */
   tripId: string | null;
+  /** Increases with every successful `startDrive`, whichever display requested it. */
+  startCount: number;
 }
 
 export type RecordingOverrides = Omit<StartOptions, 'label'>;
@@ -26,4 +28,6 @@ export interface DriveService {
   startDrive(request: DriveRequest, overrides?: RecordingOverrides): Promise<DriveRefusal | null>;
   /** Stops guidance and recording. */
   endDrive(): Promise<void>;
+  /** While a car is connected, location and the recorder stay ready in the background. */
+  setCarConnected(isConnected: boolean): void;
 }
