@@ -25,6 +25,7 @@ export interface GuidanceState {
   /** Snapped to the route while on it, and estimated while GPS is lost. */
   position: MapPosition | null;
   isGpsLost: boolean;
+  /** While off the route, it is a maneuver of the connector, or null when there is none. */
   nextManeuver: Maneuver | null;
   distanceToManeuverM: number;
   /** Set only when it comes soon after `nextManeuver`. */
@@ -32,7 +33,7 @@ export interface GuidanceState {
   remainingDistanceM: number;
   remainingDurationS: number;
   speedLimitKmh: number | null;
-  /** The straight line back to the route, when no road route leads there. */
+  /** The straight line back to the route, when no road route leads there, or across a gap in it. */
   rejoin: { distanceM: number; bearingDeg: number } | null;
   /** Guidance that was running when the process was killed. */
   resumeOffer: { name: string; routeId: string | null } | null;

@@ -14,14 +14,15 @@ const SIDES: Record<ManeuverModifier, 'left' | 'straight' | 'right'> = {
 
 /** Short banner text without the road name, such as "Turn right" or "2nd exit". */
 export function describeManeuver({ type, modifier, exitNumber }: Maneuver): string {
-  const { maneuvers } = strings.guidance;
+  const { maneuvers, numberedExit } = strings.guidance;
   switch (type) {
     case 'depart':
     case 'arrive':
     case 'ferry':
+    case 'roundaboutExit':
       return maneuvers[type];
     case 'roundabout':
-      return exitNumber === null ? maneuvers.roundabout : maneuvers.roundaboutExit(exitNumber);
+      return exitNumber === null ? maneuvers.roundabout : numberedExit(exitNumber);
     case 'turn':
       return maneuvers.turn[modifier];
     default:

@@ -1,0 +1,110 @@
+import type { DirectionsRoute } from '../../types/directions';
+import { OFF_ROUTE_DISTANCE_M } from './deviation';
+import { findProjections } from './projection';
+import { getPointAt, getPointPathM, interpolate, type RouteLine } from './routeLine';
+import { planRoadRouteInSteps, type RoutePlan } from './routePlan';
+import type { TrackWaypoint } from './trackWaypoints';
+import type { PlannedManeuver } from './turnCues';
+
+const SAMPLE_SPACING_M = 25;
+/** How far the road and the track may get out of step between two samples. */
+const MAX_SLIP_M = 100;
+/** Where two legs meet, a road maneuver and a cue from geometry this close are the same turn. */
+const DUPLICATE_DISTANCE_M = 30;
+
+/** The road data for one part of a track, positioned on the track's line. */
+export interface RoadLeg extends Pick<RoutePlan, 'maneuvers' | 'speedLimits'> {
+  fromPathM: number;
+  toPathM: number;
+}
+
+/** One place, as its `pathM` on the road route and on the track. */
+interface Correspondence {
+  roadM: number;
+  trackM: number;
+}
+
+/** Walks the road from `from` to `to`. Null unless the track stays within 50 m all the way. */
+function* alignLeg(
+  track: RouteLine,
+  road: RouteLine,
+  from: Correspondence,
+  to: Correspondence,
+): Generator<void, Correspondence[] | null> {
+  const sampleCount = Math.max(1, Math.ceil((to.roadM - from.roadM) / SAMPLE_SPACING_M));
+  const stepM = (to.roadM - from.roadM) / sampleCount;
+  const rows: Correspondence[] = [];
+  let expectedM = from.trackM;
+  for (let sampleIndex = 0; sampleIndex <= sampleCount; sampleIndex += 1) {
+    const roadM = from.roadM + sampleIndex * stepM;
+    const getSlipM = (pathM: number): number => Math.abs(pathM - expectedM);
+    const [nearest] = findProjections(track, getPointAt(road, roadM), OFF_ROUTE_DISTANCE_M)
+      .filter(({ pathM }) => getSlipM(pathM) <= MAX_SLIP_M)
+      .sort((first, second) => getSlipM(first.pathM) - getSlipM(second.pathM));
+    if (!nearest) return null;
+    // A road that runs back along the track is a loop around a badly snapped waypoint.
+    const trackM = Math.max(nearest.pathM, rows[rows.length - 1]?.trackM ?? 0);
+    rows.push({ roadM, trackM });
+    expectedM = trackM + stepM;
+    yield;
+  }
+  return Math.abs(rows[sampleCount].trackM - to.trackM) <= MAX_SLIP_M ? rows : null;
+}
+
+function createRoadLeg(roadPlan: RoutePlan, rows: Correspondence[]): RoadLeg {
+  const from = rows[0];
+  const to = rows[rows.length - 1];
+  const isInLeg = ({ pathM }: { pathM: number }): boolean =>
+    pathM >= from.roadM && pathM < to.roadM;
+  const moveToTrack = <Item extends { pathM: number }>(item: Item): Item => ({
+    ...item,
+    pathM: interpolate(rows, 'roadM', 'trackM', item.pathM),
+  });
+  const initialLimit = roadPlan.speedLimits.filter(({ pathM }) => pathM < from.roadM).slice(-1);
+  return {
+    fromPathM: from.trackM,
+    toPathM: to.trackM,
+    maneuvers: roadPlan.maneuvers.slice(0, -1).filter(isInLeg).map(moveToTrack),
+    speedLimits: [...initialLimit, ...roadPlan.speedLimits.filter(isInLeg)].map(moveToTrack),
+  };
+}
+
+/** The legs of `route`, the directions through `waypoints`, that stay within 50 m of the track. */
+export function* findRoadLegsInSteps(
+  track: RouteLine,
+  waypoints: TrackWaypoint[],
+  route: DirectionsRoute,
+): Generator<void, RoadLeg[]> {
+  const roadPlan = yield* planRoadRouteInSteps(route);
+  const ends = waypoints.map(({ pathM }, index) => ({
+    roadM: getPointPathM(roadPlan.line, route.waypointIndexes[index]),
+    trackM: pathM,
+  }));
+  const legs: RoadLeg[] = [];
+  for (let index = 1; index < ends.length; index += 1) {
+    const rows = yield* alignLeg(track, roadPlan.line, ends[index - 1], ends[index]);
+    if (rows) legs.push(createRoadLeg(roadPlan, rows));
+  }
+  return legs;
+}
+
+/** Replaces the cues from geometry along each of `legs`, given in route order, with its road data. */
+export function applyRoadLegs(plan: RoutePlan, legs: RoadLeg[]): RoutePlan {
+  const roadManeuvers = legs.flatMap((leg) => leg.maneuvers);
+  const isReplaced = ({ pathM, maneuver }: PlannedManeuver): boolean => {
+    if (roadManeuvers.some((road) => Math.abs(road.pathM - pathM) < DUPLICATE_DISTANCE_M)) {
+      return true;
+    }
+    // Directions have no step for turning round at a waypoint.
+    if (maneuver.modifier === 'uturn') return false;
+    return legs.some((leg) => pathM >= leg.fromPathM && pathM <= leg.toPathM);
+  };
+  const cues = plan.maneuvers.slice(0, -1).filter((cue) => !isReplaced(cue));
+  const maneuvers = [...cues, ...roadManeuvers].sort((first, second) => first.pathM - second.pathM);
+  const speedLimits = legs.flatMap((leg, index) => {
+    const isContinued = legs[index + 1]?.fromPathM - leg.toPathM < DUPLICATE_DISTANCE_M;
+    const end = isContinued ? [] : [{ pathM: leg.toPathM, speedLimitKmh: null }];
+    return [...leg.speedLimits, ...end];
+  });
+  return { ...plan, maneuvers: [...maneuvers, ...plan.maneuvers.slice(-1)], speedLimits };
+}

@@ -1,0 +1,190 @@
+import type { LatLon } from '../../types/geo';
+import { getDistanceM } from '../../utils/geo';
+import type { Motion } from './motion';
+import {
+  accumulateSupport,
+  type Candidate,
+  createCandidate,
+  createReversedCandidate,
+  getAlignment,
+  isAligned,
+  NEAR_OFFSET_M,
+  PATH_TOLERANCE_M,
+  selectBestProjection,
+} from './passSelection';
+import type { Projection } from './projection';
+import { clamp, getBearingAt, type RouteLine } from './routeLine';
+
+/** Within this distance of a track's start, a driver who is also near its end is at the start. */
+const START_RADIUS_M = 200;
+/** A track is not joined this close to its end: there is nothing left to follow. */
+const END_ZONE_M = 50;
+/** Until the driver has advanced this far, travel against a track reverses it. */
+const DIRECTION_CONFIRMATION_M = 200;
+/** Travel along another pass that it takes to move there. */
+const SUPPORT_M = { shortSkip: 15, withoutCurrentPass: 40, againstCurrentPass: 90 };
+
+/** Where the driver is on the line, and the evidence for being somewhere else on it. */
+export interface RouteMatch {
+  pathM: number;
+  /** The latest fix was near the line at `pathM`. */
+  isMatched: boolean;
+  /** Travel since the last matched fix. */
+  unmatchedM: number;
+  /** Net progress since the line was joined, without skipped parts. */
+  advancedM: number;
+  candidates: Candidate[];
+  /** The driver rides the line from its end to its start, and `pathM` counts from the end. */
+  isReversed: boolean;
+}
+
+export interface Observation {
+  position: LatLon;
+  /** Every pass of the line near `position`. */
+  projections: Projection[];
+  motion: Motion;
+  /** Estimated travel since the previous fix. */
+  stepM: number;
+  /** There was no usable fix for several seconds before this one. */
+  isAfterOutage: boolean;
+}
+
+export function createMatch(pathM: number, isReversed = false): RouteMatch {
+  return { pathM, isMatched: true, unmatchedM: 0, advancedM: 0, candidates: [], isReversed };
+}
+
+/** The largest `pathM` at which a driver at `position` can begin to follow a track. */
+export function getMaxJoinPathM(line: RouteLine, position: LatLon): number {
+  const startRadiusM = Math.min(START_RADIUS_M, line.pathLengthM / 4);
+  const isNearStart = getDistanceM(position, line.vertices[0]) <= startRadiusM;
+  const endZoneM = isNearStart ? startRadiusM + END_ZONE_M : END_ZONE_M;
+  return line.pathLengthM - Math.min(endZoneM, line.pathLengthM / 2);
+}
+
+/** The first match: the pass that fits best, preferring those near `expectedPathM`. */
+export function joinLine(
+  projections: Projection[],
+  motion: Motion,
+  expectedPathM: number,
+): RouteMatch | null {
+  const best = selectBestProjection(
+    projections.filter(({ isInGap }) => !isInGap),
+    motion,
+    (pathM) => Math.log1p(Math.abs(pathM - expectedPathM) / 100),
+  );
+  return best && createMatch(best.pathM);
+}
+
+/** The projection that continues `match` without a skip. */
+function findCurrentPass(
+  match: RouteMatch,
+  { projections, motion, stepM, isAfterOutage }: Observation,
+  expectedPathM: number,
+): Projection | null {
+  const travelM = match.unmatchedM + stepM;
+  const toleranceM = PATH_TOLERANCE_M + stepM * (isAfterOutage ? 1 : 0.5);
+  const reachable = projections.filter((projection) => {
+    const advanceM = projection.pathM - match.pathM;
+    if (match.isMatched) return advanceM >= -toleranceM && advanceM <= stepM + toleranceM;
+    // The driver is either back where the line was left, or has kept pace beside it.
+    if (projection.offsetM > NEAR_OFFSET_M) return false;
+    if (Math.abs(advanceM) <= toleranceM) return true;
+    return Math.abs(advanceM - travelM) <= toleranceM && isAligned(projection, motion);
+  });
+  return selectBestProjection(
+    reachable,
+    motion,
+    (pathM) => (2.5 * (pathM - expectedPathM)) ** 2 / toleranceM ** 2 / 2,
+  );
+}
+
+function listCandidates(
+  line: RouteLine,
+  match: RouteMatch,
+  { position, projections }: Observation,
+  isTrack: boolean,
+): Candidate[] {
+  const passes = projections.filter(({ isInGap }) => !isInGap);
+  const candidates = passes.map(createCandidate);
+  if (!isTrack || isDirectionConfirmed(match)) return candidates;
+  const reversed = passes.map((pass) => createReversedCandidate(pass, line.pathLengthM));
+  // Turning back just after the start of a round trip does not skip to its end.
+  const isNearBeginning = match.pathM < line.pathLengthM / 2;
+  const maxPathM = isNearBeginning ? getMaxJoinPathM(line, position) : Infinity;
+  return [...candidates, ...reversed].filter(({ pathM }) => pathM <= maxPathM);
+}
+
+export function isDirectionConfirmed(match: RouteMatch): boolean {
+  return match.advancedM >= DIRECTION_CONFIRMATION_M;
+}
+
+function getRequiredSupportM(match: RouteMatch, candidate: Candidate, isNear: boolean): number {
+  if (candidate.isReversed) return SUPPORT_M.againstCurrentPass;
+  const isEstablished = isNear && match.advancedM >= SUPPORT_M.withoutCurrentPass;
+  const maxSupportM = isEstablished ? SUPPORT_M.againstCurrentPass : SUPPORT_M.withoutCurrentPass;
+  return clamp(Math.abs(candidate.pathM - match.pathM) / 4, SUPPORT_M.shortSkip, maxSupportM);
+}
+
+/** Of several supported candidates, such as laps of one circuit, takes the first that lies ahead. */
+function selectSupportedCandidate(
+  match: RouteMatch,
+  candidates: Candidate[],
+  isNearCurrentPass: boolean,
+): Candidate | null {
+  const supported = candidates.find(
+    (candidate) => candidate.supportM >= getRequiredSupportM(match, candidate, isNearCurrentPass),
+  );
+  if (!supported) return null;
+  const firstAhead = candidates.find(
+    ({ pathM, isReversed, supportM }) =>
+      !isReversed && pathM > match.pathM && supportM >= supported.supportM / 2,
+  );
+  return firstAhead ?? supported;
+}
+
+/** Averages the measured position with the predicted one, unless they disagree outright. */
+function smoothPathM(expectedPathM: number, measuredPathM: number, motion: Motion): number {
+  const errorM = measuredPathM - expectedPathM;
+  if (Math.abs(errorM) > NEAR_OFFSET_M) return measuredPathM;
+  return expectedPathM + errorM * (motion.speedMps > 0 ? 0.5 : 0.2);
+}
+
+function predictPathM(line: RouteLine, match: RouteMatch, observation: Observation): number {
+  const { motion, stepM, isAfterOutage } = observation;
+  if (isAfterOutage || !match.isMatched) return match.pathM + stepM;
+  const alignment = getAlignment({ bearingDeg: getBearingAt(line, match.pathM) }, motion);
+  return match.pathM + stepM * alignment;
+}
+
+/**
+ * Follows the current pass as long as it explains the fixes. Another pass takes over only after
+ * the driver has travelled along it, so crossing it or drifting towards it changes nothing.
+ */
+export function updateMatch(
+  line: RouteLine,
+  match: RouteMatch,
+  observation: Observation,
+  isTrack: boolean,
+): RouteMatch {
+  const { motion, stepM } = observation;
+  const expectedPathM = predictPathM(line, match, observation);
+  const current = findCurrentPass(match, observation, expectedPathM);
+  const candidates = accumulateSupport(
+    listCandidates(line, match, observation, isTrack),
+    match.candidates,
+    { current, motion, stepM },
+  );
+
+  const supported = selectSupportedCandidate(match, candidates, current !== null);
+  if (supported) {
+    return { ...createMatch(supported.pathM, supported.isReversed), advancedM: match.advancedM };
+  }
+  if (!current) {
+    return { ...match, isMatched: false, unmatchedM: match.unmatchedM + stepM, candidates };
+  }
+  const pathM = clamp(smoothPathM(expectedPathM, current.pathM, motion), 0, line.pathLengthM);
+  const advancedM = isDirectionConfirmed(match)
+    ? match.advancedM
+    : match.advancedM + pathM - match.pathM;
+  return { ...createMatch(pathM), advancedM, candidates };
+}
