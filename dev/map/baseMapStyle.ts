@@ -15,6 +15,7 @@ const DARK_PALETTE = {
   water: '#16305A',
   building: '#1A1F3A',
   minorRoad: '#2A3054',
+  middleRoad: '#323961',
   majorRoad: '#454D7C',
   motorway: '#535C92',
   casing: '#0F1326',
@@ -27,6 +28,7 @@ const LIGHT_PALETTE: Palette = {
   water: '#BCD4F2',
   building: '#E1E3EE',
   minorRoad: '#FFFFFF',
+  middleRoad: '#FFFFFF',
   majorRoad: '#FFFFFF',
   motorway: '#FFFFFF',
   casing: '#CBCFE2',
@@ -38,10 +40,11 @@ type Palette = typeof DARK_PALETTE;
 /** Line widths in pixels at zoom 9, 14 and 18, from the bottom layer to the top. */
 const ROAD_WIDTHS = {
   minorRoad: [0.2, 1.5, 15],
+  middleRoad: [0.5, 2.4, 19],
   majorRoad: [0.9, 4, 26],
   motorway: [1.2, 3.6, 24],
 };
-const ROAD_CLASSES = ['minorRoad', 'majorRoad', 'motorway'] as const;
+const ROAD_CLASSES = ['minorRoad', 'middleRoad', 'majorRoad', 'motorway'] as const;
 
 const SAMPLE_SEA_MARGIN_DEG = 12;
 const EXTRACT_SEA_MARGIN_DEG = 0.5;
@@ -132,7 +135,7 @@ function createRegionLayers(region: PreviewRegion, palette: Palette): LayerSpeci
     ...ROAD_CLASSES.map((name): LayerSpecification => ({
       ...selectData(region, name, 'label'),
       type: 'symbol',
-      minzoom: name === 'minorRoad' ? 15.3 : 13.5,
+      minzoom: name === 'minorRoad' ? 15.5 : 14,
       layout: {
         'symbol-placement': 'line',
         'symbol-spacing': 420,
