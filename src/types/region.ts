@@ -49,24 +49,29 @@ export interface UnusableRegion extends RegionFile {
   defect: RegionDefect;
 }
 
-export type RegionRefusalCause = RegionDefect | 'duplicate' | 'noSpace' | 'copyFailed';
+/** `extract` is an OpenStreetMap extract that was not built into a region. */
+export type RegionRefusalCause = RegionDefect | 'extract' | 'duplicate' | 'noSpace' | 'copyFailed';
 
 export type RegionImportResult =
-  { status: 'imported'; region: RegionInfo } | { status: 'refused'; cause: RegionRefusalCause };
+  | { status: 'imported'; region: RegionInfo }
+  | { status: 'refused'; cause: RegionRefusalCause }
+  | { status: 'cancelled' };
 
 export interface RegionState {
   /** Sorted by name. */
   regions: RegionInfo[];
   /** Stored files that cannot be opened, listed so that the user can remove them. */
   unusableRegions: UnusableRegion[];
+  /** From opening the file picker until the result. */
+  isImporting: boolean;
 }
 
 export interface RegionService extends RegionLookup {
   store: ReadableStore<RegionState>;
   /** Never rejects: an unreadable region must not keep the app from recording. */
   loadRegions(): Promise<void>;
-  /** Never rejects. A refused file leaves nothing behind. */
-  importRegion(file: ExternalFile): Promise<RegionImportResult>;
+  /** Imports the file that the user picks. Never rejects. A refused file leaves nothing behind. */
+  importRegion(): Promise<RegionImportResult>;
   /** Rejects, and keeps the region, when it is bundled or its file cannot be deleted. */
   removeRegion(id: string): Promise<void>;
 }

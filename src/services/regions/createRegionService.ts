@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Adapters } from '../../types/adapters';
-import type { ExternalFile } from '../../types/files';
 import type {
   OpenRegion,
   RegionFile,
@@ -21,6 +20,7 @@ import { selectRegions } from './selectRegions';
 const RESERVED_BYTES = BYTES_PER_GB;
 
 type Dependencies = Pick<Adapters, 'regionFiles' | 'reportError'> & {
+  filePicker: Pick<Adapters['filePicker'], 'pickFile'>;
   files: Pick<Adapters['files'], 'getFreeBytes'>;
 };
 
@@ -33,11 +33,16 @@ function isSameRegion(first: RegionInfo, second: RegionInfo): boolean {
 }
 
 export function createRegionService({
+  filePicker,
   files,
   regionFiles,
   reportError,
 }: Dependencies): RegionService {
-  const store = createStore<RegionState>(() => ({ regions: [], unusableRegions: [] }));
+  const store = createStore<RegionState>(() => ({
+    regions: [],
+    unusableRegions: [],
+    isImporting: false,
+  }));
   const openRegions = new Map<string, OpenRegion>();
   const unusableRegions = new Map<string, UnusableRegion>();
 
@@ -75,7 +80,10 @@ export function createRegionService({
     }
   }
 
-  async function addRegion(externalFile: ExternalFile): Promise<RegionImportResult> {
+  async function importPickedFile(): Promise<RegionImportResult> {
+    const externalFile = await filePicker.pickFile();
+    if (!externalFile) return { status: 'cancelled' };
+    if (/\.(osm|pbf)$/i.test(externalFile.name)) return { status: 'refused', cause: 'extract' };
     if (files.getFreeBytes() - externalFile.sizeBytes < RESERVED_BYTES) {
       return { status: 'refused', cause: 'noSpace' };
     }
@@ -106,12 +114,15 @@ export function createRegionService({
       }
     },
 
-    async importRegion(externalFile) {
+    async importRegion() {
+      store.setState({ isImporting: true });
       try {
-        return await addRegion(externalFile);
+        return await importPickedFile();
       } catch (error) {
         reportError(error);
         return { status: 'refused', cause: 'copyFailed' };
+      } finally {
+        store.setState({ isImporting: false });
       }
     },
 
