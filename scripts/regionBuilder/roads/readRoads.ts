@@ -1,0 +1,72 @@
+import { COORDINATE_UNITS_PER_DEGREE } from '../../../src/services/directions/roadFormat';
+import type { OsmRelation, ReadOsmElements } from '../osm';
+import { type Obstacle, parseObstacle } from './accessTags';
+import { NodeTable } from './NodeTable';
+import { NumberList } from './NumberList';
+import { parseDrivingSide, parseRoadAttributes, type RoadAttributes } from './roadTags';
+
+/** A drivable way, or a run of its nodes where the extract lacks some of them. */
+export interface Road {
+  wayId: number;
+  attributes: RoadAttributes;
+  nodeIndexes: number[];
+}
+
+export interface RoadData {
+  nodes: NodeTable;
+  /** By node index. */
+  obstacles: Map<number, Obstacle>;
+  roads: Road[];
+  restrictions: OsmRelation[];
+  /** The `driving_side` tags of relations, which country boundaries carry. */
+  taggedDrivingSides: ('left' | 'right')[];
+}
+
+/** Splits at missing nodes, and drops immediately repeated ones. */
+function resolveNodeRuns(nodeIds: number[], nodes: NodeTable): number[][] {
+  const runs: number[][] = [[]];
+  for (const nodeId of nodeIds) {
+    const nodeIndex = nodes.findIndex(nodeId);
+    const run = runs[runs.length - 1];
+    if (nodeIndex === -1) runs.push([]);
+    else if (nodeIndex !== run.at(-1)) run.push(nodeIndex);
+  }
+  // A copy has no spare capacity, which matters with millions of short arrays.
+  return runs.filter((run) => run.length > 1).map((run) => run.slice());
+}
+
+/** Collects what routing needs in one pass over the elements. */
+export async function readRoads(readElements: ReadOsmElements): Promise<RoadData> {
+  const ids = new NumberList(Float64Array);
+  const lats = new NumberList(Int32Array);
+  const lons = new NumberList(Int32Array);
+  const obstacles = new Map<number, Obstacle>();
+  const ways: { wayId: number; attributes: RoadAttributes; nodeIds: number[] }[] = [];
+  const relations: OsmRelation[] = [];
+  const taggedDrivingSides: RoadData['taggedDrivingSides'] = [];
+
+  for await (const elements of readElements()) {
+    for (const element of elements) {
+      if (element.type === 'node') {
+        const obstacle = element.tags && parseObstacle(element.tags);
+        if (obstacle) obstacles.set(ids.length, obstacle);
+        ids.push(element.id);
+        lats.push(Math.round(element.lat * COORDINATE_UNITS_PER_DEGREE));
+        lons.push(Math.round(element.lon * COORDINATE_UNITS_PER_DEGREE));
+      } else if (element.type === 'way') {
+        const attributes = element.tags && parseRoadAttributes(element.tags);
+        if (attributes) ways.push({ wayId: element.id, attributes, nodeIds: element.refs });
+      } else if (element.tags) {
+        if (element.tags.type?.startsWith('restriction')) relations.push(element);
+        const drivingSide = parseDrivingSide(element.tags);
+        if (drivingSide) taggedDrivingSides.push(drivingSide);
+      }
+    }
+  }
+
+  const nodes = new NodeTable(ids.toArray(), lats.toArray(), lons.toArray());
+  const roads = ways.flatMap(({ wayId, attributes, nodeIds }) =>
+    resolveNodeRuns(nodeIds, nodes).map((nodeIndexes) => ({ wayId, attributes, nodeIndexes })),
+  );
+  return { nodes, obstacles, roads, restrictions: relations, taggedDrivingSides };
+}

@@ -1,0 +1,65 @@
+import type { Database } from 'sql.js';
+
+import type { Bounds } from '../../../src/types/geo';
+import type { ReadOsmElements, ReportProgress } from '../osm';
+import { buildTurnGraph, type TurnGraph, weighTurnGraph } from './buildTurnGraph';
+import { contractGraph, contractGraphInOrder } from './contractGraph';
+import { detectDrivingSide } from './detectDrivingSide';
+import { findConnectivity } from './findConnectivity';
+import { readRoads } from './readRoads';
+import { createTileLayout, type TileLayout } from './tileLayout';
+import { writeEdgeTiles } from './writeEdgeTiles';
+import { writeHierarchyTiles } from './writeHierarchyTiles';
+import { writeSnappingCells } from './writeSnappingCells';
+
+const SCHEMA = `
+  CREATE TABLE road_edge_tiles (id INTEGER PRIMARY KEY, roads TEXT NOT NULL, edges BLOB NOT NULL);
+  CREATE TABLE road_fastest_tiles (id INTEGER PRIMARY KEY, arcs BLOB NOT NULL);
+  CREATE TABLE road_toll_free_tiles (id INTEGER PRIMARY KEY, arcs BLOB NOT NULL);
+  CREATE TABLE road_cells (id INTEGER PRIMARY KEY, edge_ids BLOB NOT NULL);
+`;
+
+function writeFastestHierarchy(
+  database: Database,
+  graph: TurnGraph,
+): { order: Int32Array; layout: TileLayout } {
+  const hierarchy = contractGraph(weighTurnGraph(graph, 'fastest'));
+  const layout = createTileLayout(hierarchy.order);
+  writeHierarchyTiles(database, 'fastest', hierarchy, layout);
+  return { order: hierarchy.order, layout };
+}
+
+/** With an `edgeCount` of 0 the extract has no road for cars, and `bounds` means nothing. */
+export async function writeRoadTables(
+  readElements: ReadOsmElements,
+  database: Database,
+  reportProgress: ReportProgress,
+): Promise<{ bounds: Bounds; edgeCount: number }> {
+  reportProgress('Reading roads');
+  const data = await readRoads(readElements);
+
+  reportProgress(`Connecting ${data.roads.length} roads`);
+  const drivingSide = detectDrivingSide(data);
+  const graph = buildTurnGraph(data, drivingSide);
+  const connectivity = findConnectivity(
+    weighTurnGraph(graph, 'fastest'),
+    (vertex) => graph.edges[vertex].travel.access === 'public',
+  );
+
+  reportProgress(`Preparing fastest routes over ${graph.edgeCount} edges`);
+  // Unlike BEGIN, a savepoint also works inside a transaction of the caller.
+  database.run(`SAVEPOINT roads; ${SCHEMA}`);
+  const { order, layout } = writeFastestHierarchy(database, graph);
+  if (graph.edges.some((edge) => edge.isToll)) {
+    reportProgress('Preparing toll-free routes');
+    const hierarchy = contractGraphInOrder(weighTurnGraph(graph, 'tollFree'), order);
+    writeHierarchyTiles(database, 'tollFree', hierarchy, layout);
+  }
+
+  reportProgress('Writing roads');
+  const model = { nodes: data.nodes, graph, connectivity, layout, drivingSide };
+  writeEdgeTiles(database, model);
+  const bounds = writeSnappingCells(database, model);
+  database.run('RELEASE roads');
+  return { bounds, edgeCount: graph.edgeCount };
+}
