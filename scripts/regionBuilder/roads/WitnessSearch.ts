@@ -81,7 +81,7 @@ export class WitnessSearch {
     reachedVertices.push(source);
     queue.push(source, 0);
 
-    for (let settledCount = 0; queue.length > 0 && settledCount < MAX_SETTLED_COUNT; ) {
+    for (let settledCount = 0; queue.length > 0 && settledCount < MAX_SETTLED_COUNT;) {
       const cost = queue.peekValue()!;
       const vertex = queue.pop()!;
       if (cost > costs[vertex]) continue;
@@ -89,7 +89,8 @@ export class WitnessSearch {
       for (let arc = starts[vertex], end = ends[vertex]; arc < end; arc += ARC_SIZE) {
         const neighbor = values[arc];
         const nextCost = cost + values[arc + 1];
-        if (nextCost > radius || nextCost >= costs[neighbor] || neighbor === avoidedVertex) continue;
+        if (nextCost > radius || nextCost >= costs[neighbor] || neighbor === avoidedVertex)
+          continue;
         if (costs[neighbor] === Infinity) reachedVertices.push(neighbor);
         costs[neighbor] = nextCost;
         queue.push(neighbor, nextCost);

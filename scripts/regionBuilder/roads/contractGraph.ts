@@ -13,7 +13,7 @@ export interface Hierarchy {
   incoming: ArcLists;
 }
 
-const SHORTCUT_RATIO_WEIGHT = Number(process.env.RW ?? 4);
+const SHORTCUT_RATIO_WEIGHT = 4;
 
 /** A graph from which vertices are removed one by one. A removed vertex keeps its own lists. */
 class ShrinkingGraph {
@@ -67,7 +67,7 @@ export function contractGraph(weightedGraph: WeightedGraph): Hierarchy {
   }
 
   const order = new Int32Array(vertexCount);
-  for (let rank = 0; rank < vertexCount; ) {
+  for (let rank = 0; rank < vertexCount;) {
     const vertex = queue.pop()!;
     const shortcuts = graph.witnessSearch.findShortcuts(vertex);
     const priority = graph.getPriority(vertex, shortcuts.length);

@@ -41,7 +41,9 @@ function getDelayS(junction: Junction, to: Edge, { kind, modifier }: Instruction
 
 function getAccessPenaltyMin({ from, obstacle }: Junction, to: Edge): number {
   const accesses = [to.travel.access, obstacle?.access ?? 'public'];
-  const stricterAccesses = accesses.filter((access) => isStricterAccess(access, from.travel.access));
+  const stricterAccesses = accesses.filter((access) =>
+    isStricterAccess(access, from.travel.access),
+  );
   return Math.max(0, ...stricterAccesses.map((access) => ENTRY_PENALTY_MIN[access]));
 }
 

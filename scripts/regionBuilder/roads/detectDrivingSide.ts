@@ -15,7 +15,11 @@ function measureWindingDeg({ nodeIndexes }: Road, nodes: NodeTable): number {
  * Traffic keeps left where most roundabouts run clockwise. Tags decide only without roundabouts,
  * because an extract also holds the boundaries of neighboring countries.
  */
-export function detectDrivingSide({ roads, nodes, taggedDrivingSides }: RoadData): 'left' | 'right' {
+export function detectDrivingSide({
+  roads,
+  nodes,
+  taggedDrivingSides,
+}: RoadData): 'left' | 'right' {
   const windingVotes = roads
     .filter(({ attributes }) => attributes.isRoundabout && !attributes.backward)
     .map((road) => Math.sign(measureWindingDeg(road, nodes)));

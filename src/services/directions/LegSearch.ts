@@ -67,7 +67,9 @@ export class LegSearch {
 
   createLeg({ vertices, cost }: Path): Leg {
     const lastVertex = vertices[vertices.length - 1];
-    const { departure } = selectCheapest(this.sources.filter((seed) => seed.vertex === vertices[0]))!;
+    const { departure } = selectCheapest(
+      this.sources.filter((seed) => seed.vertex === vertices[0]),
+    )!;
     const { arrival } = this.targets.find((seed) => seed.vertex === lastVertex)!;
     return { departure, arrival, edgeIds: [departure.snap.edge.id, ...vertices], cost };
   }

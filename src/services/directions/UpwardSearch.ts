@@ -1,13 +1,7 @@
 import FlatQueue from 'flatqueue';
 
 import type { HierarchyTiles } from './openRoadNetwork';
-import {
-  ARC_SIZE,
-  type ArcDirection,
-  NO_MIDDLE,
-  TILE_SHIFT,
-  TILE_SIZE,
-} from './roadFormat';
+import { ARC_SIZE, type ArcDirection, NO_MIDDLE, TILE_SHIFT, TILE_SIZE } from './roadFormat';
 
 export interface Seed {
   vertex: number;
