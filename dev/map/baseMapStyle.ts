@@ -41,7 +41,7 @@ type Palette = typeof DARK_PALETTE;
 const ROAD_WIDTHS = {
   minorRoad: [0.2, 1.5, 15],
   middleRoad: [0.5, 2.4, 19],
-  majorRoad: [0.9, 4, 26],
+  majorRoad: [1, 4.5, 28],
   motorway: [1.2, 3.6, 24],
 };
 const ROAD_CLASSES = ['minorRoad', 'middleRoad', 'majorRoad', 'motorway'] as const;
@@ -126,7 +126,7 @@ function createRegionLayers(region: PreviewRegion, palette: Palette): LayerSpeci
     createFill('green'),
     createFill('water'),
     createLine('stream', palette.water, createWidth([0.3, 1, 5])),
-    createLine('river', palette.water, createWidth([0.8, 5, 50])),
+    createLine('river', palette.water, createWidth([0.8, 6, 56])),
     createFill('building'),
     ...ROAD_CLASSES.map((name) =>
       createLine(name, palette.casing, createWidth(ROAD_WIDTHS[name], 1.5), 'casing'),

@@ -10,7 +10,7 @@ const SEED = 7;
 /** In the North Atlantic, over 500 km from any land. */
 const CENTER: LatLon = { lat: 38.5, lon: -41.5 };
 const METERS_PER_DEGREE = 111_195;
-const START_POINT_INDEX = 16;
+const START_POINT_INDEX = 7;
 const TOWN_SPEED_LIMIT = '50';
 
 export type TrackPoint = LatLon & { elevationM: number };

@@ -145,12 +145,12 @@ export function createMainRoads(random: Random): MainRoads {
   const harborAvenue = createWindingCurve(random, [WEST_TOWN.center, WEST_JUNCTION], 70, 330);
   const motorway = createCurve([
     WEST_JUNCTION,
-    { x: -6000, y: -2700 },
-    { x: -3800, y: -300 },
+    { x: -6600, y: -2900 },
+    { x: -3800, y: -900 },
     { x: -900, y: -1900 },
     INTERCHANGE,
     { x: 3300, y: -1900 },
-    { x: 5600, y: -300 },
+    { x: 5600, y: -900 },
     EAST_JUNCTION,
   ]);
   const passFoot = pass[findNearestIndex(pass, { x: 1900, y: 200 })];

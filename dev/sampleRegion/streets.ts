@@ -127,7 +127,7 @@ export function growSideRoads(
     growRoads({
       attemptCount: areaHa * 5,
       maxLengthM: 520,
-      clearanceM: 62,
+      clearanceM: 68,
       bend: 0.04,
       deadEndChance: 0.25,
       isAllowed: (point) => isInside(point) && !terrain.isNearRiver(point),
@@ -137,10 +137,10 @@ export function growSideRoads(
 
   const getLaneName = createNameSequence(['Lane', 'Farm Road']);
   growRoads({
-    attemptCount: 900,
+    attemptCount: 600,
     maxLengthM: 4500,
-    clearanceM: 420,
-    bend: 0.085,
+    clearanceM: 520,
+    bend: 0.06,
     deadEndChance: 0.2,
     isAllowed: (point) => !findSettlement(point) && isClearOfMotorway(point),
     createTags: () => ({ highway: 'unclassified', name: getLaneName(), maxspeed: '50' }),

@@ -123,13 +123,13 @@ function createPatch(
 function createWoods(random: Random): SampleFeature[] {
   const isWild = (point: Point): boolean =>
     getShoreDistanceM(point) > 90 && !findSettlement(point) && getDistance(point, SUMMIT) > 900;
-  return Array.from({ length: 620 }, () => ({
+  return Array.from({ length: 900 }, () => ({
     x: random.getNumber(-13_000, 13_000),
     y: random.getNumber(-9000, 9000),
   }))
     .filter(isWild)
     .map((center) => ({
-      points: createPatch(random, center, 110 + 850 * random.getNumber(0, 1) ** 3, isWild),
+      points: createPatch(random, center, 90 + 750 * random.getNumber(0, 1) ** 4, isWild),
       tags: { natural: 'wood' },
     }));
 }
@@ -141,11 +141,12 @@ export function createTerrain(random: Random): Terrain {
     lake,
     { x: -4700, y: 1500 },
     { x: -7400, y: 300 },
-    { x: port.x + 1100, y: port.y + 900 },
-    { x: port.x + 100, y: port.y + 330 },
+    { x: port.x + 1500, y: port.y + 1000 },
+{ x: port.x + 620, y: port.y + 330 },
+    { x: port.x, y: port.y + 170 },
     { x: port.x - 1700, y: port.y - 100 },
   ];
-  const river = createWindingCurve(random, riverControls, 130, 260).filter(
+  const river = createWindingCurve(random, riverControls, 85, 190).filter(
     (point) => getShoreDistanceM(point) > -40,
   );
   const riverIndex = createPointIndex();
@@ -156,7 +157,7 @@ export function createTerrain(random: Random): Terrain {
     { center: { x: 6200, y: 1500 }, radiusM: 520, tags: { natural: 'water', name: 'Heron Water' } },
     ...[
       { name: 'Admiral Gardens', town: WEST_TOWN, angle: -0.6 },
-      { name: 'Riverside Park', town: WEST_TOWN, angle: 1.25 },
+      { name: 'Riverside Park', town: WEST_TOWN, angle: 1.5 },
       { name: 'Lantern Green', town: EAST_TOWN, angle: 2.1 },
       { name: 'Beacon Park', town: NORTH_TOWN, angle: -0.9 },
     ].map(({ name, town, angle }) => ({
@@ -185,7 +186,7 @@ export function createTerrain(random: Random): Terrain {
     ],
     isOpenLand: (point) =>
       getShoreDistanceM(point) > 45 &&
-      areas.every(({ center, radiusM }) => getDistance(center, point) > radiusM * 1.4),
-    isNearRiver: (point) => riverIndex.findNearestPoint(point, 42) !== undefined,
+      areas.every(({ center, radiusM }) => getDistance(center, point) > radiusM * 1.25),
+    isNearRiver: (point) => riverIndex.findNearestPoint(point, 30) !== undefined,
   };
 }
