@@ -2,7 +2,7 @@ export const CLIPS_DIRECTORY = 'clips';
 export const THUMBNAILS_DIRECTORY = 'thumbnails';
 
 const VIDEO_EXTENSION = /\.(mov|mp4)$/i;
-const START_TIME_PREFIX = /^(\d{4}-\d\d-\d\d)T(\d\d)-(\d\d)-(\d\d)Z_/;
+const START_TIME_PREFIX = /\/(\d{4}-\d\d-\d\d)T(\d\d)-(\d\d)-(\d\d)Z_/;
 
 /** The name starts with the UTC time, so that a file that loses its row still has a date. */
 export function createClipPath(clipId: string, startedAtMs: number, extension: string): string {
@@ -11,8 +11,8 @@ export function createClipPath(clipId: string, startedAtMs: number, extension: s
 }
 
 /** Null when `createClipPath` did not name the file. */
-export function parseClipStartMs(fileName: string): number | null {
-  const match = START_TIME_PREFIX.exec(fileName);
+export function parseClipStartMs(filePath: string): number | null {
+  const match = START_TIME_PREFIX.exec(filePath);
   if (!match) return null;
   const [, date, hours, minutes, seconds] = match;
   const startMs = Date.parse(`${date}T${hours}:${minutes}:${seconds}Z`);
@@ -23,6 +23,6 @@ export function getThumbnailPath(clipId: string): string {
   return `${THUMBNAILS_DIRECTORY}/${clipId}.jpg`;
 }
 
-export function isVideoFile(fileName: string): boolean {
-  return VIDEO_EXTENSION.test(fileName);
+export function isVideoFile(filePath: string): boolean {
+  return VIDEO_EXTENSION.test(filePath);
 }

@@ -1,0 +1,165 @@
+import type { LocationFix } from '../../types/geo';
+import type { RecorderEvent } from '../../types/recorder';
+import type { RecordingState, StartOptions, StartRefusal } from '../../types/recording';
+import type { RecordingContext } from './recordingContext';
+import { NO_TRIP_STATE } from './recordingState';
+import { TripRecorder } from './TripRecorder';
+
+type ClipEvent = Extract<RecorderEvent, { clipId: string }>;
+
+/**
+ * Routes events to the open trip and publishes its state. A handler only records what happened and
+ * requests an `advance`, which runs on the command queue.
+ */
+export class RecordingController {
+  trip: TripRecorder | null = null;
+  private isAdvanceQueued = false;
+
+  constructor(private readonly context: RecordingContext) {
+    const { clipStorage, device, location, overlay, recorder, settings } = context;
+    overlay.setFix(location.store.getState().fix);
+    recorder.subscribe((event) => this.handleRecorderEvent(event));
+    location.store.subscribe(({ fix }) => this.handleFix(fix));
+    device.subscribe((state, previous) => {
+      if (state.isForeground && !previous.isForeground) this.trip?.interruptions.requestRetry();
+      this.handleChange();
+    });
+    settings.store.subscribe(() => this.handleChange());
+    clipStorage.transactions.subscribe(() => this.handleChange());
+  }
+
+  /** Runs `command` on the queue and then publishes the state. */
+  runCommand<Result>(command: () => Promise<Result> | Result): Promise<Result | undefined> {
+    return this.context.queue.enqueueCommand(async () => {
+      try {
+        return await command();
+      } finally {
+        this.releaseEndedTrip();
+        this.publishState();
+      }
+    });
+  }
+
+  /** Must run inside `runCommand`, with no trip open. */
+  async startTrip({ label }: StartOptions): Promise<StartRefusal | null> {
+    this.trip = new TripRecorder(this.context, () => this.handleChange());
+    this.context.store.setState({ notice: null, lastStop: null });
+    this.publishState();
+    return (await this.trip.start(label)) ? null : { reason: 'recorderFailed' };
+  }
+
+  async stopTrip(): Promise<void> {
+    await this.runCommand(() => this.trip?.stop('user'));
+  }
+
+  lockRecentFootage(): void {
+    this.context.alerts.showNotice(this.context.locker.markEvent('manualLock'));
+  }
+
+  private handleRecorderEvent(event: RecorderEvent): void {
+    const trip = this.trip?.stopReason ? null : this.trip;
+    if (event.type === 'recordingInterrupted') trip?.interruptions.reportInterruption(event.reason);
+    else if (event.type === 'cameraAvailable') trip?.interruptions.requestRetry();
+    else if (event.type !== 'notificationAction') this.handleClipEvent(event, trip);
+    else if (event.action === 'lock') this.lockRecentFootage();
+    else void this.stopTrip();
+    this.context.timers.runDueTimers();
+  }
+
+  private handleClipEvent(event: ClipEvent, trip: TripRecorder | null): void {
+    const { overlay, recorder, reportError, writer } = this.context;
+    const clip = writer.getTrackedClip(event.clipId);
+    const previousFrameCount = clip?.frameCount ?? 0;
+    if (clip) writer.applyClipEvent(clip, event);
+
+    if (event.type === 'recordingProgress' && !writer.liveClip) {
+      // A stop has failed, or a start has succeeded after its timeout.
+      recorder.stopRecording().catch(reportError);
+    }
+    if (!trip || !clip || clip !== writer.liveClip) return;
+    if (event.type !== 'recordingProgress') return trip.interruptions.reportInterruption(null);
+
+    if (clip.frameCount > previousFrameCount) {
+      trip.interruptions.reportFrames(clip.durationS);
+      trip.log.logFrames(clip);
+    }
+    overlay.sendCues(clip.format.units);
+    this.handleChange();
+  }
+
+  private handleFix(fix: LocationFix | null): void {
+    const { overlay, timers } = this.context;
+    const { trip } = this;
+    overlay.setFix(fix);
+    if (fix && trip?.clip && trip.status === 'recording') {
+      overlay.sendCues(trip.clip.format.units);
+      trip.log.logFix(trip.clip, fix);
+      trip.incidents.handleFix(fix);
+      this.publishState();
+    }
+    timers.runDueTimers();
+  }
+
+  private handleChange(): void {
+    this.publishState();
+    if (!this.trip || this.isAdvanceQueued) return;
+    this.isAdvanceQueued = true;
+    void this.runCommand(() => {
+      this.isAdvanceQueued = false;
+      return this.trip?.advance();
+    });
+  }
+
+  private releaseEndedTrip(): void {
+    const { trip } = this;
+    if (trip?.status !== 'idle' || !trip.stopReason) return;
+    this.trip = null;
+    trip.incidents.setRecording(false);
+    this.context.conditions.overrides = {};
+    const lastStop = trip.clip && { tripId: trip.id, reason: trip.stopReason };
+    this.context.store.setState({ ...NO_TRIP_STATE, lastStop });
+  }
+
+  private publishState(): void {
+    const { conditions, store } = this.context;
+    const { trip } = this;
+    // An ended trip is published once, together with `lastStop`.
+    if (trip?.status === 'idle') return;
+    trip?.incidents.setRecording(trip.status === 'recording');
+    store.setState({
+      capabilities: conditions.capabilities,
+      throttle: conditions.getThrottle(),
+      ...this.describeFormat(),
+      ...(trip && this.describeTrip(trip)),
+    });
+  }
+
+  /** The live clip's format or, without one, that of the next clip. */
+  private describeFormat(): Partial<RecordingState> {
+    const clip = this.trip?.status === 'recording' ? this.trip.clip : null;
+    const format = clip?.format ?? this.context.conditions.selectFormat();
+    if (!format) return {};
+    return {
+      camera: format.camera,
+      resolution: format.resolution,
+      fps: clip?.fps ?? format.initialFps,
+      isAudioOn: clip?.isAudioActive ?? format.isAudioEnabled,
+    };
+  }
+
+  private describeTrip(trip: TripRecorder): Partial<RecordingState> {
+    const { clipStorage, overlay, storageStop } = this.context;
+    const { status } = trip;
+    const clip = status === 'recording' ? trip.clip : null;
+    return {
+      status,
+      tripId: trip.id,
+      liveClipId: clip?.id ?? null,
+      recordedS: trip.log.recordedS,
+      isLiveClipLocked: clip !== null && clipStorage.isLiveClipLocked,
+      overlay: clip && overlay.getFields(clip.format.units),
+      interruptionReason: (status === 'interrupted' && trip.interruptions.current?.reason) || null,
+      isStorageStopPending: trip.clip !== null && storageStop.isPending,
+    };
+  }
+}

@@ -1,0 +1,177 @@
+import type { StopReason } from '../../types/footage';
+import type { RecordingStatus, TripLabel } from '../../types/recording';
+import type { ClipFormat } from './clipFormat';
+import { TimeoutError } from './DriveTimers';
+import { IncidentMonitor } from './IncidentMonitor';
+import { type Interruption, InterruptionTracker } from './InterruptionTracker';
+import { LiveClip } from './LiveClip';
+import type { RecordingContext } from './recordingContext';
+import { selectRecordingAction } from './selectRecordingAction';
+import { TripLog } from './TripLog';
+
+const LOW_BATTERY_LEVEL = 0.05;
+
+/** Records one trip. Its async methods run on the command queue, so never at the same time. */
+export class TripRecorder {
+  readonly id: string;
+  readonly log: TripLog;
+  readonly incidents: IncidentMonitor;
+  readonly interruptions: InterruptionTracker;
+  /** The newest clip that has started. During an interruption it is already closed. */
+  clip: LiveClip | null = null;
+  stopReason: StopReason | null = null;
+  private hasEnded = false;
+  private hasWarnedOfBattery = false;
+
+  /** `onChange` is called when the status changes or `advance` has work to do. */
+  constructor(
+    private readonly context: RecordingContext,
+    private readonly onChange: () => void,
+  ) {
+    this.id = context.createId();
+    this.log = new TripLog(context, this.id);
+    this.interruptions = new InterruptionTracker(context, onChange);
+    this.incidents = new IncidentMonitor(context, (kind) =>
+      context.alerts.showNotice(context.locker.markEvent(kind)),
+    );
+  }
+
+  get status(): RecordingStatus {
+    if (this.hasEnded) return 'idle';
+    if (this.stopReason) return 'stopping';
+    if (!this.clip) return 'starting';
+    return this.interruptions.current ? 'interrupted' : 'recording';
+  }
+
+  /** Resolves false, with the trip ended, when its first clip does not start. */
+  async start(label: TripLabel | undefined): Promise<boolean> {
+    const { clipStorage, clock, reportError, storageStop } = this.context;
+    const startedAt = new Date(clock.getWallTimeMs()).toISOString();
+    try {
+      clipStorage.trips.insertTrip({ id: this.id, startedAt, state: 'recording', ...label });
+      storageStop.reset();
+      await this.openClip();
+      return true;
+    } catch (error) {
+      reportError(error);
+      await this.stop('interrupted');
+      return false;
+    }
+  }
+
+  /** Applies the recording rules to the current conditions. */
+  async advance(): Promise<void> {
+    const { clipStorage, clock, conditions, device, locker, storageStop, writer } = this.context;
+    const { clip } = this;
+    if (this.interruptions.current) return this.handleInterruption(this.interruptions.current);
+    if (!clip) return;
+    storageStop.checkClip(clip);
+    clipStorage.pruneClips();
+    const action = selectRecordingAction({
+      clip,
+      isDeviceFull: clipStorage.isDeviceFull(),
+      isStorageFull: storageStop.isPending,
+      isLockWindowOpen: locker.isWindowOpen(),
+      throttle: conditions.getThrottle(),
+      orientation: device.getState().orientation,
+      orientationHeldMs: conditions.getOrientationHeldMs(),
+      wallClockOffsetMs: clock.getWallTimeMs() - clock.getMonotonicMs(),
+      utcOffsetMin: clock.getUtcOffsetMin(),
+    });
+    if (action.type === 'stop') return this.stop(action.reason);
+    if (action.type === 'setFrameRate') return writer.setFrameRate(clip, action.fps);
+    if (action.type === 'startNextClip') await this.startNextClip();
+    else await this.checkBattery();
+  }
+
+  /** Resolves whether the next clip has started. A recorder failure becomes an interruption. */
+  async startNextClip(): Promise<boolean> {
+    try {
+      await this.openClip();
+      return true;
+    } catch (error) {
+      this.context.reportError(error);
+      // When only the database failed, the current clip runs on until a later attempt succeeds.
+      const isStillRecording = this.context.writer.liveClip === this.clip;
+      if (!isStillRecording) this.interruptions.reportInterruption('unknown');
+      return false;
+    }
+  }
+
+  async stop(reason: StopReason): Promise<void> {
+    const { alerts, clipStorage, clock, writer } = this.context;
+    const endMs = clock.getMonotonicMs();
+    const isInterrupted = this.interruptions.current !== null && reason !== 'deviceFull';
+    this.stopReason = reason;
+    this.interruptions.cancelTimers();
+    this.onChange();
+    await writer.stopCapture();
+    this.log.logEnd(endMs, {
+      state: isInterrupted ? 'interrupted' : 'finished',
+      stopReason: reason,
+    });
+    this.hasEnded = true;
+    if (this.clip) clipStorage.pruneClips();
+    if (reason === 'storageFull' || reason === 'deviceFull') alerts.showNotice(reason);
+  }
+
+  private async handleInterruption(interruption: Interruption): Promise<void> {
+    const { clipStorage, recorder, writer } = this.context;
+    if (interruption.reason === 'lowDiskSpace' || clipStorage.isDeviceFull()) {
+      return this.stop('deviceFull');
+    }
+    if (writer.liveClip) {
+      this.log.logChanges({ state: 'interrupted' });
+      await writer.stopCapture();
+      this.interruptions.scheduleRetry();
+    }
+    if (interruption !== this.interruptions.current || !interruption.isRetryDue) return;
+    interruption.isRetryDue = false;
+    if (!recorder.canStartRecording() || !(await this.startNextClip())) {
+      // A failed start leaves a live row, which the next `advance` closes before its retry.
+      if (!writer.liveClip) this.interruptions.scheduleRetry();
+      return;
+    }
+    this.log.logChanges({ state: 'recording' });
+    this.interruptions.resolveInterruption(interruption);
+  }
+
+  /** A closed file survives a dead battery whole. */
+  private async checkBattery(): Promise<void> {
+    const { batteryLevel, isCharging } = this.context.device.getState();
+    // Phones report 5% as a float slightly above or below 0.05.
+    const isLow = batteryLevel !== null && Number(batteryLevel.toFixed(2)) <= LOW_BATTERY_LEVEL;
+    if (!isLow || isCharging || this.hasWarnedOfBattery) return;
+    this.hasWarnedOfBattery = true;
+    await this.startNextClip();
+    this.context.alerts.showNotice('batteryLow');
+  }
+
+  private async openClip(): Promise<void> {
+    const format = this.context.conditions.selectFormat();
+    if (!format) throw new Error('The recorder reports no camera');
+    try {
+      await this.openClipWithFormat(format);
+    } catch (error) {
+      if (!format.isAudioEnabled || error instanceof TimeoutError) throw error;
+      // A call may hold the microphone, and video matters more than sound.
+      this.context.reportError(error);
+      await this.openClipWithFormat({ ...format, isAudioEnabled: false });
+    }
+  }
+
+  private async openClipWithFormat(format: ClipFormat): Promise<void> {
+    const { createId, overlay, storageStop, writer } = this.context;
+    // A camera switch or rotation neither hastens nor postpones a stop for full storage.
+    const plannedDurationS =
+      this.clip && storageStop.isPending
+        ? this.clip.plannedDurationS - this.clip.durationS
+        : format.lengthS;
+    const clip = new LiveClip({ id: createId(), tripId: this.id, format, plannedDurationS });
+    overlay.sendCues(format.units);
+    await writer.startClip(clip);
+    this.clip = clip;
+    this.interruptions.reportFrames(0);
+    storageStop.checkClip(clip);
+  }
+}

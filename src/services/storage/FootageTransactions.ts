@@ -1,0 +1,35 @@
+import type { AppDatabase } from '../../types/database';
+import { Emitter } from '../../utils/emitter';
+
+/** Sizes of the saved clips. */
+export interface ClipTotals {
+  savedBytes: number;
+  lockedBytes: number;
+}
+
+/** Runs every change of a trip, clip or event, and emits once after each commit. */
+export class FootageTransactions extends Emitter<void> {
+  /** Running sums, so that no clip boundary reads the whole table. A rollback restores them. */
+  totals: ClipTotals = { savedBytes: 0, lockedBytes: 0 };
+  private isOpen = false;
+
+  constructor(private readonly database: AppDatabase) {
+    super();
+  }
+
+  /** A nested call joins the open transaction. */
+  commitChanges(writeChanges: () => void): void {
+    if (this.isOpen) return writeChanges();
+    const committedTotals = this.totals;
+    this.isOpen = true;
+    try {
+      this.database.transaction(writeChanges);
+    } catch (error) {
+      this.totals = committedTotals;
+      throw error;
+    } finally {
+      this.isOpen = false;
+    }
+    this.emit();
+  }
+}
