@@ -5,7 +5,7 @@ import type { Adapters } from '../../types/adapters';
 import type { Clip } from '../../types/footage';
 import type { LibraryService } from '../../types/library';
 import type { PermissionService } from '../../types/permissions';
-import { simplifyLine } from '../../utils/simplifyLine';
+import { simplifySegments } from '../../utils/simplifyLine';
 import type { ClipStorage } from '../storage/ClipStorage';
 import { buildGpx } from './buildGpx';
 import {
@@ -18,7 +18,7 @@ import {
 } from './libraryQueries';
 import { splitTrack, type TrackPoint } from './tripTrack';
 
-const TRACE_TOLERANCE_M = 2;
+const MAX_TRACE_POINT_COUNT = 5000;
 
 interface Dependencies extends Pick<Adapters, 'database' | 'fileExporter' | 'files'> {
   clipStorage: ClipStorage;
@@ -60,12 +60,12 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
       const item = findTripItem(database, tripId);
       return item && { ...item, gaps: listTripGaps(database, tripId) };
     },
-    getTripTrace: (tripId) =>
-      getTrack(tripId)
+    getTripTrace(tripId) {
+      const lines = getTrack(tripId)
         .filter((points) => points.length > 1)
-        .map((points) =>
-          simplifyLine(points, TRACE_TOLERANCE_M).map(({ lat, lon }) => ({ lat, lon })),
-        ),
+        .map((points) => points.map(({ lat, lon }) => ({ lat, lon })));
+      return simplifySegments(lines, MAX_TRACE_POINT_COUNT);
+    },
     getClip: (clipId) => findClip(database, clipId),
     listTelemetry: (clipId) => listClipTelemetry(database, clipId),
     getVideoUri: (clip) => resolveExistingFile(clip.fileUri),
