@@ -3,7 +3,7 @@ import type { LocationFix } from '../../types/geo';
 import type { OverlayFields } from '../../types/recording';
 import type { SpeedUnits } from '../../types/settings';
 import { attemptOperation } from '../../utils/attemptOperation';
-import { buildOverlayCues, getOverlayFields, type OverlayInput } from './overlay';
+import { buildOverlayCues, getOverlayFields, type OverlayInput } from '../../utils/overlay';
 
 type Dependencies = Pick<Adapters, 'clock' | 'recorder' | 'reportError'>;
 

@@ -4,7 +4,7 @@ import type { LocationFix } from '../../types/geo';
 import { attemptOperation } from '../../utils/attemptOperation';
 import type { ClipStorage } from '../storage/ClipStorage';
 import type { LiveClip } from './LiveClip';
-import { MAX_FIX_AGE_MS } from './overlay';
+import { MAX_FIX_AGE_MS } from '../../utils/overlay';
 import { INITIAL_TRIP_PROGRESS, updateTripProgress } from './tripStatistics';
 
 /** Above the 1 s by which a clip's reported duration can lag. */

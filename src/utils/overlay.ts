@@ -1,10 +1,10 @@
-import { strings } from '../../i18n';
-import type { LocationFix } from '../../types/geo';
-import type { OverlayCue } from '../../types/recorder';
-import type { OverlayFields } from '../../types/recording';
-import type { SpeedUnits } from '../../types/settings';
-import { getCompassPoint } from '../../utils/geo';
-import { convertSpeed } from '../../utils/units';
+import { strings } from '../i18n';
+import type { LocationFix } from '../types/geo';
+import type { OverlayCue } from '../types/recorder';
+import type { OverlayFields } from '../types/recording';
+import type { SpeedUnits } from '../types/settings';
+import { getCompassPoint } from './geo';
+import { convertSpeed } from './units';
 
 export const MAX_FIX_AGE_MS = 3000;
 /** Covers the frames that are still in the capture pipeline. */
