@@ -1,6 +1,8 @@
 import type { Bounds, LatLon } from './geo';
 import type { ReadableStore } from './store';
 
+export const MAX_ROUTE_NAME_LENGTH = 200;
+
 export interface RoutePoint extends LatLon {
   ele: number | null;
 }

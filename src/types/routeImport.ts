@@ -19,8 +19,7 @@ export type RouteRejection =
 
 export type RouteImportResult =
   | { outcome: 'imported' | 'duplicate'; routeId: string }
-  /** `fileName` is null when the file could not be opened. */
-  | { outcome: 'rejected'; fileName: string | null; rejection: RouteRejection }
+  | { outcome: 'rejected'; rejection: RouteRejection }
   | { outcome: 'cancelled' };
 
 export interface RouteImportState {

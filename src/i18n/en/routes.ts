@@ -1,4 +1,64 @@
+const RELATIVE_DAY = /^(Today|Yesterday)$/;
+
 export const routes = {
+  title: 'Routes',
+  import: 'Import',
+  empty: {
+    title: 'No routes yet — import a GPX or TCX file.',
+    detail: 'Pick one from your files, or open one in another app and choose Wayreel.',
+    action: 'Choose a file',
+  },
+  summary: (distance: string, pointCount: string): string => `${distance} · ${pointCount} points`,
+  importing: 'Importing route',
+  percent: (percent: number): string => `${percent}%`,
+  cancelImport: 'Cancel import',
+  imported: 'Route imported',
+  duplicate: 'You already imported this route',
+  chooseAnotherFile: 'Choose another file',
+  detail: {
+    origin: (format: string, day: string): string =>
+      `${format} · imported ${day.replace(RELATIVE_DAY, (word) => word.toLowerCase())}`,
+    distance: 'Distance',
+    climb: 'Climb',
+    points: 'Points',
+    skippedPoints: (count: number, formattedCount: string): string =>
+      count === 1
+        ? '1 point without a valid position was skipped.'
+        : `${formattedCount} points without a valid position were skipped.`,
+    elevationProfile: (start: string, highest: string, end: string): string =>
+      `Elevation profile: starts at ${start}, highest point ${highest}, ends at ${end}`,
+    highestPoint: (elevation: string): string => `Highest ${elevation}`,
+    noElevation: 'This file has no elevation data',
+    reverse: 'Ride in reverse',
+    follow: 'Follow',
+    navigateOnly: 'Navigate only',
+  },
+  join: {
+    title: (distance: string): string => `You're ${distance} from this route`,
+    detail: 'Where do you want to join it?',
+    start: (distance: string): string => `At the start · ${distance}`,
+    nearest: (distance: string): string => `Nearest point · ${distance}`,
+  },
+  rename: {
+    title: 'Rename route',
+    label: 'Name',
+    blank: 'Enter a name.',
+    failed: "Couldn't save the name. Free some space on this phone and try again.",
+  },
+  deletion: {
+    action: 'Delete route',
+    title: 'Delete this route?',
+    detail: (name: string): string =>
+      `“${name}” will be removed from Wayreel. Your recordings and the original file stay.`,
+    done: 'Route deleted',
+    failed: "Couldn't delete this route. Try again.",
+  },
+  missing: {
+    header: 'Route',
+    title: 'This route is no longer here',
+    detail: 'It may have been deleted. Import its file again to get it back.',
+    action: 'Show my routes',
+  },
   rejection: {
     readFailed: "Couldn't read this file",
     saveFailed: "Couldn't save this route",

@@ -71,7 +71,7 @@ export function createRouteImportService(dependencies: Dependencies): RouteImpor
       return prepared ? saveRoute(prepared) : { outcome: 'cancelled' };
     } catch (error) {
       const rejection = getRejection(error, { cause: prepared ? 'saveFailed' : 'unreadable' });
-      return { outcome: 'rejected', fileName: file.name, rejection };
+      return { outcome: 'rejected', rejection };
     }
   }
 
@@ -95,7 +95,7 @@ export function createRouteImportService(dependencies: Dependencies): RouteImpor
       return file ? importFile(file) : { outcome: 'cancelled' };
     } catch (error) {
       const rejection = getRejection(error, { cause: 'unreadable' });
-      const result: RouteImportResult = { outcome: 'rejected', fileName: null, rejection };
+      const result: RouteImportResult = { outcome: 'rejected', rejection };
       store.setState({ result });
       return result;
     }

@@ -1,4 +1,4 @@
-export const MAX_ROUTE_NAME_LENGTH = 200;
+import { MAX_ROUTE_NAME_LENGTH } from '../../types/route';
 
 /** One trimmed line of at most `MAX_ROUTE_NAME_LENGTH` code points. Empty for a blank name. */
 export function normalizeRouteName(name: string): string {

@@ -1,0 +1,5 @@
+import { getOpenFilePath } from '../src/utils/openFileLink';
+
+export function redirectSystemPath({ path }: { path: string }): string {
+  return getOpenFilePath(path) ?? path;
+}

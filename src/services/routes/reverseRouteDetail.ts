@@ -1,0 +1,14 @@
+import type { RouteDetail } from '../../types/route';
+
+/** The route as it is ridden from its end: its descents become climbs. */
+export function reverseRouteDetail(route: RouteDetail): RouteDetail {
+  return {
+    ...route,
+    climbM: route.descentM,
+    descentM: route.climbM,
+    displaySegments: route.displaySegments.map((segment) => [...segment].reverse()).reverse(),
+    elevationProfile: route.elevationProfile
+      .map((sample) => ({ ...sample, distanceM: route.distanceM - sample.distanceM }))
+      .reverse(),
+  };
+}
