@@ -54,7 +54,7 @@ export function getPalette(isDark: boolean): Palette {
 }
 
 function createWidth([far, middle, near]: number[], extraPx = 0): ExpressionSpecification {
-  const stops = [9, far + extraPx / 2, 14, middle + extraPx, 18, near + extraPx * 1.5];
+  const stops = [9, far + extraPx * 0.8, 14, middle + extraPx, 18, near + extraPx * 1.5];
   return ['interpolate', ['exponential', 1.5], ['zoom'], ...stops];
 }
 

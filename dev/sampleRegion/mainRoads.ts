@@ -146,11 +146,11 @@ export function createMainRoads(random: Random): MainRoads {
   const motorway = createCurve([
     WEST_JUNCTION,
     { x: -6600, y: -2900 },
-    { x: -3800, y: -900 },
+    { x: -3800, y: 0 },
     { x: -900, y: -1900 },
     INTERCHANGE,
     { x: 3300, y: -1900 },
-    { x: 5600, y: -900 },
+    { x: 5600, y: -100 },
     EAST_JUNCTION,
   ]);
   const passFoot = pass[findNearestIndex(pass, { x: 1900, y: 200 })];

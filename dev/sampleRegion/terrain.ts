@@ -142,7 +142,7 @@ export function createTerrain(random: Random): Terrain {
     { x: -4700, y: 1500 },
     { x: -7400, y: 300 },
     { x: port.x + 1500, y: port.y + 1000 },
-{ x: port.x + 620, y: port.y + 330 },
+    { x: port.x + 620, y: port.y + 330 },
     { x: port.x, y: port.y + 170 },
     { x: port.x - 1700, y: port.y - 100 },
   ];
@@ -180,7 +180,7 @@ export function createTerrain(random: Random): Terrain {
       })),
       ...createWoods(random),
       ...SETTLEMENTS.map(({ name, center, isTown }) => ({
-        points: [{ ...center }],
+        points: [movePoint(center, getAngle(center, ORIGIN) - 0.9, 260)],
         tags: { place: isTown ? 'town' : 'village', name },
       })),
     ],
