@@ -13,6 +13,7 @@ import { recording } from './en/recording';
 import { regions } from './en/regions';
 import { routes } from './en/routes';
 import { settings } from './en/settings';
+import { system } from './en/system';
 import { trip } from './en/trip';
 
 /** All text that users see or hear, by area. */
@@ -32,5 +33,6 @@ export const strings = {
   regions,
   routes,
   settings,
+  system,
   trip,
 };

@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { createPhoneAdapters } from './src/adapters/createPhoneAdapters';
+import { defineLocationTask } from './src/adapters/location';
+import { phoneViews } from './src/adapters/phoneViews';
+import { registerKeepAliveTask } from './src/adapters/recorder';
+import { App } from './src/App';
+import { createRegionProviders, createServices } from './src/services/createServices';
+
+defineLocationTask();
+registerKeepAliveTask();
+
+const services = createServices(createPhoneAdapters(), createRegionProviders);
+void services.startup.startApp();
+
+registerRootComponent(() => createElement(App, { services, views: phoneViews }));

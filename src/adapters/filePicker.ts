@@ -1,0 +1,26 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+import type { ExternalFile, FilePicker } from '../types/files';
+
+function openExternalFile(uri: string, name?: string): ExternalFile {
+  const file = new File(uri);
+  if (!file.exists) throw new Error(`uri must name a readable file, received ${uri}`);
+  return { uri, name: name ?? file.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+}
+
+export const filePicker: FilePicker = {
+  async pickFile() {
+    // Phones grey out GPX files under a MIME filter. Android reads the content URI in place, so
+    // that a huge file is refused without being copied first; on iOS the copy is an instant clone.
+    const result = await getDocumentAsync({
+      type: '*/*',
+      copyToCacheDirectory: Platform.OS === 'ios',
+    });
+    if (result.canceled) return null;
+    const [{ uri, name }] = result.assets;
+    return openExternalFile(uri, name);
+  },
+  openFile: async (uri) => openExternalFile(uri),
+};
