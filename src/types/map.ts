@@ -45,6 +45,8 @@ export interface MapContent {
   /** The marker glides from one position to the next. */
   position?: MapPosition | null;
   positionMarker?: 'dot' | 'arrow';
+  /** False for a marker that must keep up with a scrubber. True by default. */
+  isPositionGliding?: boolean;
   /** False for a thumbnail map that ignores gestures. True by default. */
   isInteractive?: boolean;
   /** Keeps the attribution, in the bottom left corner, clear of sheets and panels. */

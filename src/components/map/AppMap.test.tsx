@@ -164,6 +164,14 @@ describe('markers', () => {
 
     expect(screen.getByTestId('position').props.position.lat).toBeCloseTo(42.5001, 5);
   });
+
+  it('moves the position marker at once when gliding is off', () => {
+    render(createMap({ position: START, isPositionGliding: false }));
+
+    screen.rerender(createMap({ position: NEXT, isPositionGliding: false }));
+
+    expect(screen.getByTestId('position').props.position.lat).toBe(NEXT.lat);
+  });
 });
 
 describe('the camera', () => {

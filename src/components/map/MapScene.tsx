@@ -48,6 +48,7 @@ export function MapScene({
   pins = [],
   position = null,
   positionMarker = 'dot',
+  isPositionGliding = true,
   isInteractive = true,
   attributionInset = {},
   onPinPress,
@@ -86,7 +87,7 @@ export function MapScene({
       anchor: 'center',
       isRaised: true,
       isPressable: false,
-      isGliding: !isMotionReduced,
+      isGliding: isPositionGliding && !isMotionReduced,
       content: positionContent,
     });
   }
