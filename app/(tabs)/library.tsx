@@ -65,7 +65,9 @@ export default function LibraryScreen(): ReactElement {
         onEndReached={loadMore}
         contentContainerStyle={styles.content}
         ListHeaderComponent={isLibraryEmpty ? null : controls}
-        ListEmptyComponent={<LibraryEmptyState filter={filter} onShowAll={() => setFilter('all')} />}
+        ListEmptyComponent={
+          <LibraryEmptyState filter={filter} onShowAll={() => setFilter('all')} />
+        }
         renderItem={({ item: row }) => (
           <View style={[styles.row, row.dayTitle !== null && styles.firstRowOfDay]}>
             {row.dayTitle !== null && <SectionHeader title={row.dayTitle} />}

@@ -4,9 +4,7 @@ import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { strings } from '../i18n';
 import type { Clip } from '../types/footage';
-
-/** The second tap of a double tap on Lock would otherwise land on Unlock. */
-const DOUBLE_TAP_WINDOW_MS = 500;
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 type ActionName = keyof typeof strings.library.failures;
 
@@ -30,11 +28,11 @@ function getClipIds(clips: Clip[]): string[] {
 }
 
 export function useFootageActions(): FootageActions {
-  const { clock, haptics, library, reportError } = useServices();
+  const { haptics, library, reportError } = useServices();
   const showToast = useShowToast();
   const [pendingAction, setPendingAction] = useState<ActionName | null>(null);
   const runningActions = useRef(new Set<ActionName>());
-  const lastLockToggleMs = useRef(-Infinity);
+  const isDoubleTap = useDoubleTapGuard();
 
   async function runAction(name: ActionName, action: () => Promise<void>): Promise<boolean> {
     if (runningActions.current.has(name)) return false;
@@ -54,9 +52,7 @@ export function useFootageActions(): FootageActions {
   }
 
   async function toggleLock(clips: Clip[]): Promise<boolean> {
-    const nowMs = clock.getMonotonicMs();
-    if (nowMs - lastLockToggleMs.current < DOUBLE_TAP_WINDOW_MS) return false;
-    lastLockToggleMs.current = nowMs;
+    if (isDoubleTap()) return false;
     const shouldLock = !areAllLocked(clips);
     return runAction(shouldLock ? 'lock' : 'unlock', async () => {
       await library.setClipsLocked(getClipIds(clips), shouldLock);

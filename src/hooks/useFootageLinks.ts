@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 
 import type { Clip, TripEvent } from '../types/footage';
+import { useOpenTab } from './useOpenTab';
 
 /** Playback starts this long before an event, to show what led to it. */
 const EVENT_LEAD_IN_S = 5;
@@ -15,8 +16,9 @@ interface FootageLinks {
 /** Uses `navigate`, which unlike `push` opens one screen on a double tap. */
 export function useFootageLinks(): FootageLinks {
   const router = useRouter();
+  const openTab = useOpenTab();
   return {
-    openLibrary: () => router.dismissTo('/library'),
+    openLibrary: () => openTab('/library'),
     openTrip: (tripId) => router.navigate(`/trip/${tripId}`),
     openClip: (clip) => router.navigate(`/clip/${clip.id}`),
     openEvent({ clipId, offsetS }) {

@@ -7,10 +7,9 @@ import { useLibraryQuery } from './useLibraryQuery';
 
 /** Null when the trip does not exist or has no clips left. */
 export function useTripDetail(tripId: string): TripDetail | null {
-  const detail = useLibraryQuery(
+  return useLibraryQuery(
     useCallback((library: LibraryService) => library.getTripDetail(tripId), [tripId]),
   );
-  return detail?.clips.length ? detail : null;
 }
 
 /** Reads the trace again only when the saved clips change, since a long trip has many samples. */

@@ -29,7 +29,8 @@ export function EventRow({ event, clips }: { event: TripEvent; clips: Clip[] }):
   const title = useEventTitle(clip ?? clips[0])(event);
   const icon = EVENT_ICONS[event.kind];
   const { eventClip } = strings.trip;
-  if (!clip) return <ListRow icon={icon} tone="neutral" title={title} subtitle={eventClip.deleted} />;
+  if (!clip)
+    return <ListRow icon={icon} tone="neutral" title={title} subtitle={eventClip.deleted} />;
   return (
     <ListRow
       icon={icon}

@@ -1,9 +1,9 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { strings } from '../../i18n';
 import { spacing } from '../../theme';
 import type { LatLon } from '../../types/geo';
@@ -86,7 +86,7 @@ function SummaryHeading({ detail }: { detail: TripDetail }): ReactElement {
 }
 
 function StopNotice({ detail }: { detail: TripDetail }): ReactElement | null {
-  const router = useRouter();
+  const openTab = useOpenTab();
   const status = getTripStatus(detail.trip);
   if (status === null || status === 'recording') return null;
   if (status === 'interrupted') return <Banner icon="alert-circle" {...strings.trip.interrupted} />;
@@ -94,7 +94,7 @@ function StopNotice({ detail }: { detail: TripDetail }): ReactElement | null {
     <Banner
       icon="server"
       {...strings.recording.notices[status]}
-      action={{ label: strings.trip.manageStorage, onPress: () => router.dismissTo('/settings') }}
+      action={{ label: strings.trip.manageStorage, onPress: () => openTab('/settings') }}
     />
   );
 }

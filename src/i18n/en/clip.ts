@@ -1,7 +1,7 @@
 export const clip = {
   title: 'Clip',
   position: (number: number, count: number): string => `Clip ${number} of ${count}`,
-  frameRate: (fps: string): string => `${fps} fps`,
+  frameRate: (fps: number): string => `${fps} fps`,
   play: 'Play',
   pause: 'Pause',
   previous: 'Previous clip',
@@ -24,7 +24,6 @@ export const clip = {
     detail: 'Location was off or had no signal.',
   },
   share: 'Share',
-  save: 'Save',
   saveToPhotos: 'Save to Photos',
   savedToPhotos: 'Saved to Photos',
   photosDenied: {

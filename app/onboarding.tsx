@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { BackgroundStep } from '../src/components/onboarding/BackgroundStep';
+import { CameraBlockerStep } from '../src/components/onboarding/CameraBlockerStep';
+import { MountViewfinder } from '../src/components/onboarding/MountViewfinder';
+import { WelcomeStep } from '../src/components/onboarding/WelcomeStep';
+import { Screen, TabHeader } from '../src/components/ui';
+import { useOnboarding } from '../src/hooks/useOnboarding';
+import { strings } from '../src/i18n';
+
+export default function OnboardingScreen(): ReactElement {
+  const { step, isRequesting, requestAndAdvance, skipPage, skipCamera, finish } = useOnboarding();
+  switch (step) {
+    case 'welcome':
+      return <WelcomeStep isRequesting={isRequesting} onContinue={requestAndAdvance} />;
+    case 'cameraBlocker':
+      return <CameraBlockerStep onViewClips={() => finish('/library')} onSkip={skipCamera} />;
+    case 'background':
+      return (
+        <BackgroundStep
+          isRequesting={isRequesting}
+          onContinue={requestAndAdvance}
+          onSkip={skipPage}
+        />
+      );
+    case 'viewfinder':
+      return (
+        <Screen>
+          <TabHeader title={strings.onboarding.viewfinder.title} />
+          <MountViewfinder doneLabel={strings.onboarding.finish} onDone={skipPage} />
+        </Screen>
+      );
+  }
+}
