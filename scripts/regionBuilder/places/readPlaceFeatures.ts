@@ -1,5 +1,6 @@
 import type { LatLon } from '../../../src/types/geo';
 import { getBounds } from '../../../src/utils/geo';
+import { NodeCollector } from '../NodeCollector';
 import type { OsmElement, OsmTags, ReadOsmElements } from '../osm';
 import { classifyPlace, getStreetName, type PlaceKind } from './classifyPlace';
 
@@ -81,68 +82,35 @@ async function readMemberWays(readElements: ReadOsmElements, shapes: Shape[]): P
   }
 }
 
-/** Returns a function from node ids to their coordinates, which omits missing nodes. */
-async function readCoordinates(
-  readElements: ReadOsmElements,
-  shapes: Shape[],
-): Promise<(nodeIds: number[]) => LatLon[]> {
-  // Sorted typed arrays, since a Map holds at most 2^24 entries.
-  const sortedIds = Float64Array.from(shapes.flatMap(({ nodeIds }) => nodeIds)).sort();
-  const lats = new Float64Array(sortedIds.length).fill(NaN);
-  const lons = new Float64Array(sortedIds.length);
-
-  function findIndex(nodeId: number): number {
-    let [low, high] = [0, sortedIds.length - 1];
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (sortedIds[middle] < nodeId) low = middle + 1;
-      else high = middle;
-    }
-    return sortedIds[low] === nodeId ? low : -1;
-  }
-
-  for await (const batch of readElements()) {
-    if (batch[0] && batch[0].type !== 'node') break;
-    for (const element of batch) {
-      if (element.type !== 'node') continue;
-      const index = findIndex(element.id);
-      if (index < 0) continue;
-      lats[index] = element.lat;
-      lons[index] = element.lon;
-    }
-  }
-  return (nodeIds) =>
-    nodeIds
-      .map(findIndex)
-      .map((index) => ({ lat: lats[index], lon: lons[index] }))
-      .filter(({ lat }) => !Number.isNaN(lat));
-}
-
 function getCenter(points: LatLon[]): LatLon {
   const { south, west, north, east } = getBounds(points);
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }
 
-/** Reads the data up to three times: for tags, for multipolygon members and for coordinates. */
+/** Reads the data once, and a second time when a place is a multipolygon. */
 export async function readPlaceFeatures(readElements: ReadOsmElements): Promise<PlaceFeatures> {
   const features: PlaceFeatures = { places: [], addresses: [], streetWays: [] };
   const shapes: Shape[] = [];
+  const nodeCollector = new NodeCollector();
   for await (const batch of readElements()) {
     for (const element of batch) {
-      if (!element.tags) continue;
       if (element.type === 'node') {
-        addFeature(features, element.tags, element);
-        continue;
+        nodeCollector.addNode(element);
+        if (element.tags) addFeature(features, element.tags, element);
+      } else {
+        const shape = element.tags && toShape(element, element.tags);
+        if (shape) shapes.push(shape);
       }
-      const shape = toShape(element, element.tags);
-      if (shape) shapes.push(shape);
     }
   }
 
   await readMemberWays(readElements, shapes);
-  const getPoints = await readCoordinates(readElements, shapes);
+  const nodes = nodeCollector.createTable();
   for (const { tags, isWay, nodeIds } of shapes) {
-    const points = getPoints(nodeIds);
+    const points = nodeIds
+      .map((id) => nodes.findIndex(id))
+      .filter((index) => index !== -1)
+      .map((index) => nodes.getPosition(index));
     if (points.length === 0) continue;
     const name = isWay ? getStreetName(tags) : null;
     if (name) features.streetWays.push({ name, tags, points });
