@@ -19,10 +19,10 @@ export function describeManeuver({ type, modifier, exitNumber }: Maneuver): stri
     case 'depart':
     case 'arrive':
     case 'ferry':
-    case 'roundaboutExit':
       return maneuvers[type];
     case 'roundabout':
-      return exitNumber === null ? maneuvers.roundabout : numberedExit(exitNumber);
+    case 'roundaboutExit':
+      return exitNumber === null ? maneuvers[type] : numberedExit(exitNumber);
     case 'turn':
       return maneuvers.turn[modifier];
     default:

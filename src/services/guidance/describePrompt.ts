@@ -5,7 +5,7 @@ import { describeManeuver } from '../../utils/describeManeuver';
 import { METERS_PER_FOOT, METERS_PER_MILE } from '../../utils/units';
 import type { Prompt } from './promptSchedule';
 
-const { speech } = strings.guidance;
+const { maneuvers, speech } = strings.guidance;
 
 function roundToStep(value: number, step: number): number {
   return Math.max(step, Math.round(value / step) * step);
@@ -26,6 +26,7 @@ function describeDistance(distanceM: number, units: SpeedUnits): string {
 
 function describeAction(maneuver: Maneuver): string {
   if (maneuver.type === 'arrive') return speech.willArrive;
+  if (maneuver.type === 'roundaboutExit') return maneuvers.roundaboutExit;
   const isExit = maneuver.type === 'roundabout' && maneuver.exitNumber !== null;
   return isExit ? speech.atRoundabout(describeManeuver(maneuver)) : describeManeuver(maneuver);
 }
@@ -41,6 +42,7 @@ export function describePrompt(prompt: Prompt, units: SpeedUnits): string {
     : describeAction(maneuver);
   const isImmediate = stage === 'now' && maneuver.type !== 'arrive';
   return followingManeuvers
+    .filter(({ type }) => type !== 'roundaboutExit')
     .map(describeAction)
     .reduce(speech.then, isImmediate ? action : speech.inDistance(distance, action));
 }

@@ -59,8 +59,9 @@ function listChainedManeuvers(
     next < maneuvers.length && chained.length < CHAIN.maxCount;
     next += 1
   ) {
+    const isFirst = chained.every(({ type }) => type === 'roundaboutExit');
     // Beyond the first, a maneuver is added only if there will be no time to announce it later.
-    const maxSpacingM = scaleDistanceM(chained.length === 0 ? CHAIN : MIN_REPEAT, speedMps);
+    const maxSpacingM = scaleDistanceM(isFirst ? CHAIN : MIN_REPEAT, speedMps);
     if (maneuvers[next].pathM - maneuvers[next - 1].pathM > maxSpacingM) break;
     chained.push(maneuvers[next].maneuver);
   }

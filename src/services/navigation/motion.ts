@@ -4,7 +4,7 @@ import { getReliableHeadingDeg, MIN_MOVING_SPEED_MPS } from './fixQuality';
 import { unwrapLon } from './routeLine';
 
 /** How many fixes are averaged on each side of a displacement. Slower travel needs more. */
-const WINDOW_SIZES = [1, 2, 3, 5, 8, 12, 16];
+const WINDOW_SIZES = [2, 3, 5, 8, 12, 16];
 const HISTORY_DURATION_MS = 35_000;
 const MIN_ACCURACY_M = 4;
 

@@ -1,7 +1,6 @@
 import { getTurnAngleDeg } from '../../utils/geo';
 import type { Motion } from './motion';
 import type { Projection } from './projection';
-import { clamp } from './routeLine';
 
 /** Position noise and the offset between a recorded track and its road, together. */
 export const NEAR_OFFSET_M = 22;
@@ -11,6 +10,8 @@ export const PATH_TOLERANCE_M = 45;
 const POSITION_SIGMA_M = 12;
 const ALIGNED_ANGLE_DEG = 27;
 const CROSSING_ANGLE_DEG = 40;
+/** No single fix can decide a long skip. */
+const MAX_SUPPORT_STEP_M = 35;
 
 type Directed = Pick<Projection, 'bearingDeg'>;
 
@@ -42,7 +43,7 @@ export function selectBestProjection(
   motion: Motion,
   getPathCost: (pathM: number) => number,
 ): Projection | null {
-  const headingWeight = motion.isHeadingMeasured ? 4 : 1;
+  const headingWeight = motion.isHeadingMeasured ? 4 : 0.5;
   let best: Projection | null = null;
   let bestCost = Infinity;
   for (const projection of projections) {
@@ -71,44 +72,43 @@ export function createReversedCandidate(projection: Projection, pathLengthM: num
   };
 }
 
-/** How much of an advance along `candidate` counts for it. Negative values count against it. */
-function getSupportRatio(candidate: Candidate, current: Projection | null, motion: Motion): number {
-  const isCurrentAsGood =
-    current !== null &&
-    current.offsetM <= candidate.offsetM + NEAR_OFFSET_M &&
-    getAlignment(current, motion) > 0;
-  if (isCurrentAsGood) return -1;
-  if (getHeadingErrorDeg(candidate, motion) > CROSSING_ANGLE_DEG) return -0.5;
-  if (!isAligned(candidate, motion)) return 0;
-  return candidate.offsetM <= NEAR_OFFSET_M ? 1 : 0.3;
-}
-
 interface SupportContext {
-  /** The projection onto the current pass, if the driver is still near it. */
+  /** The projection onto the current pass, unless the driver has left it or moves against it. */
   current: Projection | null;
   motion: Motion;
   stepM: number;
+}
+
+/** How much the last step, `advanceM` along `candidate`, counts for it or against it. */
+function getSupportChangeM(
+  candidate: Candidate,
+  advanceM: number,
+  { current, motion, stepM }: SupportContext,
+): number {
+  if (motion.speedMps === 0 || motion.headingDeg === null) return 0;
+  if (current && current.offsetM <= candidate.offsetM + NEAR_OFFSET_M) return -stepM;
+  if (getHeadingErrorDeg(candidate, motion) > CROSSING_ANGLE_DEG) return -stepM / 4;
+  if (!isAligned(candidate, motion)) return 0;
+  return Math.min(advanceM, MAX_SUPPORT_STEP_M) * (candidate.offsetM <= NEAR_OFFSET_M ? 1 : 0.3);
 }
 
 /** Carries the support of each previous candidate over to the one that continues it. */
 export function accumulateSupport(
   candidates: Candidate[],
   previousCandidates: Candidate[],
-  { current, motion, stepM }: SupportContext,
+  context: SupportContext,
 ): Candidate[] {
-  const isMoving = motion.speedMps > 0 && motion.headingDeg !== null;
   return candidates.map((candidate) => {
-    const ratio = isMoving ? getSupportRatio(candidate, current, motion) : 0;
-    let supportM = 0;
+    let predecessor: Candidate | null = null;
+    let minErrorM = PATH_TOLERANCE_M;
     for (const previous of previousCandidates) {
-      const advanceM = candidate.pathM - previous.pathM;
-      const isSamePass =
-        previous.isReversed === candidate.isReversed &&
-        Math.abs(advanceM - stepM) <= PATH_TOLERANCE_M;
-      if (!isSamePass) continue;
-      // No single fix can decide a change of pass.
-      supportM = Math.max(supportM, previous.supportM + ratio * clamp(stepM, 0, NEAR_OFFSET_M));
+      const errorM = Math.abs(candidate.pathM - previous.pathM - context.stepM);
+      if (previous.isReversed !== candidate.isReversed || errorM > minErrorM) continue;
+      predecessor = previous;
+      minErrorM = errorM;
     }
-    return { ...candidate, supportM };
+    if (!predecessor) return candidate;
+    const changeM = getSupportChangeM(candidate, candidate.pathM - predecessor.pathM, context);
+    return { ...candidate, supportM: Math.max(0, predecessor.supportM + changeM) };
   });
 }

@@ -15,12 +15,15 @@ import {
 import type { Projection } from './projection';
 import { clamp, getBearingAt, type RouteLine } from './routeLine';
 
+export const MAX_BACKTRACK_M = 60;
+
 /** Within this distance of a track's start, a driver who is also near its end is at the start. */
 const START_RADIUS_M = 200;
 /** A track is not joined this close to its end: there is nothing left to follow. */
 const END_ZONE_M = 50;
 /** Until the driver has advanced this far, travel against a track reverses it. */
 const DIRECTION_CONFIRMATION_M = 200;
+const MAX_SHORT_SKIP_M = 200;
 /** Travel along another pass that it takes to move there. */
 const SUPPORT_M = { shortSkip: 15, withoutCurrentPass: 40, againstCurrentPass: 90 };
 
@@ -33,6 +36,8 @@ export interface RouteMatch {
   unmatchedM: number;
   /** Net progress since the line was joined, without skipped parts. */
   advancedM: number;
+  /** How far `pathM` has fallen back from its recent maximum, up to `MAX_BACKTRACK_M`. */
+  backtrackM: number;
   candidates: Candidate[];
   /** The driver rides the line from its end to its start, and `pathM` counts from the end. */
   isReversed: boolean;
@@ -50,7 +55,15 @@ export interface Observation {
 }
 
 export function createMatch(pathM: number, isReversed = false): RouteMatch {
-  return { pathM, isMatched: true, unmatchedM: 0, advancedM: 0, candidates: [], isReversed };
+  return {
+    pathM,
+    isMatched: true,
+    unmatchedM: 0,
+    advancedM: 0,
+    backtrackM: 0,
+    candidates: [],
+    isReversed,
+  };
 }
 
 /** The largest `pathM` at which a driver at `position` can begin to follow a track. */
@@ -83,9 +96,12 @@ function findCurrentPass(
 ): Projection | null {
   const travelM = match.unmatchedM + stepM;
   const toleranceM = PATH_TOLERANCE_M + stepM * (isAfterOutage ? 1 : 0.5);
+  // Without a heading, falling back is the only sign that the driver has rounded a turnaround.
+  const turnaroundM = motion.isHeadingMeasured ? 0 : 2 * match.backtrackM;
   const reachable = projections.filter((projection) => {
     const advanceM = projection.pathM - match.pathM;
-    if (match.isMatched) return advanceM >= -toleranceM && advanceM <= stepM + toleranceM;
+    if (match.isMatched)
+      return advanceM >= -toleranceM && advanceM <= stepM + 2 * toleranceM + turnaroundM;
     // The driver is either back where the line was left, or has kept pace beside it.
     if (projection.offsetM > NEAR_OFFSET_M) return false;
     if (Math.abs(advanceM) <= toleranceM) return true;
@@ -94,7 +110,7 @@ function findCurrentPass(
   return selectBestProjection(
     reachable,
     motion,
-    (pathM) => (2.5 * (pathM - expectedPathM)) ** 2 / toleranceM ** 2 / 2,
+    (pathM) => (2.5 * (pathM - expectedPathM - turnaroundM)) ** 2 / toleranceM ** 2 / 2,
   );
 }
 
@@ -135,6 +151,7 @@ function selectSupportedCandidate(
     (candidate) => candidate.supportM >= getRequiredSupportM(match, candidate, isNearCurrentPass),
   );
   if (!supported) return null;
+  if (supported.pathM > match.pathM - MAX_SHORT_SKIP_M) return supported;
   const firstAhead = candidates.find(
     ({ pathM, isReversed, supportM }) =>
       !isReversed && pathM > match.pathM && supportM >= supported.supportM / 2,
@@ -149,9 +166,17 @@ function smoothPathM(expectedPathM: number, measuredPathM: number, motion: Motio
   return expectedPathM + errorM * (motion.speedMps > 0 ? 0.5 : 0.2);
 }
 
+/** A derived heading lags too much to tell, so without a measured one the positions decide. */
+function isMovingAlong(match: RouteMatch, current: Projection, motion: Motion): boolean {
+  if (motion.isHeadingMeasured) return getAlignment(current, motion) > 0;
+  return (
+    match.backtrackM < NEAR_OFFSET_M && (current.pathM > 0 || getAlignment(current, motion) > 0)
+  );
+}
+
 function predictPathM(line: RouteLine, match: RouteMatch, observation: Observation): number {
   const { motion, stepM, isAfterOutage } = observation;
-  if (isAfterOutage || !match.isMatched) return match.pathM + stepM;
+  if (isAfterOutage || !match.isMatched || !motion.isHeadingMeasured) return match.pathM + stepM;
   const alignment = getAlignment({ bearingDeg: getBearingAt(line, match.pathM) }, motion);
   return match.pathM + stepM * alignment;
 }
@@ -172,7 +197,7 @@ export function updateMatch(
   const candidates = accumulateSupport(
     listCandidates(line, match, observation, isTrack),
     match.candidates,
-    { current, motion, stepM },
+    { current: current && isMovingAlong(match, current, motion) ? current : null, motion, stepM },
   );
 
   const supported = selectSupportedCandidate(match, candidates, current !== null);
@@ -186,5 +211,6 @@ export function updateMatch(
   const advancedM = isDirectionConfirmed(match)
     ? match.advancedM
     : match.advancedM + pathM - match.pathM;
-  return { ...createMatch(pathM), advancedM, candidates };
+  const backtrackM = clamp(match.backtrackM + match.pathM - pathM, 0, MAX_BACKTRACK_M);
+  return { ...createMatch(pathM), advancedM, backtrackM, candidates };
 }

@@ -11,8 +11,8 @@ import {
 } from './routeLine';
 import { createManeuver, findTurnCuesInSteps, type PlannedManeuver } from './turnCues';
 
-/** A maneuver stays the next one until it is this far behind: a roundabout starts at its entry. */
-const HOLD_DISTANCE_M = { roundabout: 40, other: 8 };
+/** A maneuver stays on screen until it is this far behind, since the position is not exact. */
+const HOLD_DISTANCE_M = 8;
 const FOLLOWING_MANEUVER_DISTANCE_M = 300;
 
 /** A line and what there is to say along it. Each list ascends in `pathM`. */
@@ -84,10 +84,7 @@ function findShownManeuverIndex(plan: RoutePlan, pathM: number): number {
   const aheadIndex = findManeuverIndexAhead(plan, pathM);
   if (aheadIndex === 0) return aheadIndex;
   const passed = plan.maneuvers[aheadIndex - 1];
-  const holdM = Math.min(
-    HOLD_DISTANCE_M[passed.maneuver.type === 'roundabout' ? 'roundabout' : 'other'],
-    (plan.maneuvers[aheadIndex].pathM - passed.pathM) / 2,
-  );
+  const holdM = Math.min(HOLD_DISTANCE_M, (plan.maneuvers[aheadIndex].pathM - passed.pathM) / 2);
   return pathM - passed.pathM < holdM ? aheadIndex - 1 : aheadIndex;
 }
 
@@ -96,7 +93,10 @@ export function getOutlook(plan: RoutePlan, pathM: number, averageSpeedMps: numb
   const { line, maneuvers, speedLimits, timetable } = plan;
   const index = findShownManeuverIndex(plan, pathM);
   const next = maneuvers[index];
-  const following: PlannedManeuver | undefined = maneuvers[index + 1];
+  // A roundabout's entry already shows its exit.
+  const following = maneuvers
+    .slice(index + 1, index + 3)
+    .find(({ maneuver }) => maneuver.type !== 'roundaboutExit');
   const isFollowingSoon =
     following && following.pathM - next.pathM <= FOLLOWING_MANEUVER_DISTANCE_M;
   return {

@@ -16,6 +16,7 @@ import {
   getMaxJoinPathM,
   isDirectionConfirmed,
   joinLine,
+  MAX_BACKTRACK_M,
   type Observation,
   type RouteMatch,
   updateMatch,
@@ -30,7 +31,6 @@ const MAX_PREDICTED_OUTAGE_S = 180;
 const START_LENGTH_M = 100;
 /** Progress holds while the match falls back by less than this, which is noise. */
 const MAX_HELD_BACKTRACK_M = 25;
-const WRONG_WAY_DISTANCE_M = 60;
 /** Travel near the line, but along no pass of it, after which the driver is off the route. */
 const MAX_UNMATCHED_M = 250;
 const ARRIVAL_RADIUS_M = { min: 25, max: 40 };
@@ -54,8 +54,6 @@ export interface RouteProgress {
   /** The recent usable fixes, oldest first. */
   fixes: LocationFix[];
   deviation: Deviation | null;
-  /** Recent travel against the line. */
-  backtrackM: number;
   isWrongWay: boolean;
 }
 
@@ -68,7 +66,6 @@ export function createRouteProgress(options: FollowOptions): RouteProgress {
     motion: { speedMps: 0, headingDeg: null, isHeadingMeasured: false },
     fixes: [],
     deviation: null,
-    backtrackM: 0,
     isWrongWay: false,
   };
 }
@@ -151,17 +148,14 @@ function updateDeviation(
 }
 
 function applyMatch(progress: RouteProgress, match: RouteMatch): RouteProgress {
-  const advanceM = progress.match?.isMatched ? match.pathM - progress.match.pathM : Infinity;
-  const isSkip = Math.abs(advanceM) > 2 * WRONG_WAY_DISTANCE_M;
-  const backtrackM = isSkip ? 0 : clamp(progress.backtrackM - advanceM, 0, WRONG_WAY_DISTANCE_M);
+  const { backtrackM } = match;
   const mayReverse = progress.options.kind === 'track' && !isDirectionConfirmed(match);
-  const wrongWayLimitM = progress.isWrongWay ? WRONG_WAY_DISTANCE_M / 2 : WRONG_WAY_DISTANCE_M;
+  const wrongWayLimitM = progress.isWrongWay ? MAX_BACKTRACK_M / 2 : MAX_BACKTRACK_M;
   return {
     ...progress,
     status: 'onRoute',
     pathM: match.pathM + Math.min(backtrackM, MAX_HELD_BACKTRACK_M),
     match,
-    backtrackM,
     isWrongWay: backtrackM >= wrongWayLimitM && !mayReverse,
   };
 }
@@ -169,7 +163,11 @@ function applyMatch(progress: RouteProgress, match: RouteMatch): RouteProgress {
 function isOffRoute(progress: RouteProgress, match: RouteMatch | null): boolean {
   if (progress.status === 'offRoute') return true;
   if (!match && progress.options.kind === 'track') return true;
-  const isLost = match !== null && match.unmatchedM > MAX_UNMATCHED_M && !progress.deviation;
+  const isLost =
+    match !== null &&
+    match.unmatchedM > MAX_UNMATCHED_M &&
+    !progress.deviation &&
+    match.candidates.every(({ supportM }) => supportM === 0);
   return isLost || isDeviationConfirmed(progress.deviation, progress.fixes);
 }
 
