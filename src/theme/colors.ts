@@ -12,6 +12,7 @@ const fixedColors = {
   recordingOnVideo: '#FF5A67',
   warningOnVideo: '#FFC247',
   onWarning: '#15172B',
+  speedLimitRing: '#D92339',
 };
 
 const darkColors = {

@@ -47,3 +47,7 @@ export function getBounds(points: LatLon[]): Bounds {
   }
   return bounds;
 }
+
+export function getCenterOfBounds({ south, west, north, east }: Bounds): LatLon {
+  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+}

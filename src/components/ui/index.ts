@@ -13,6 +13,7 @@ export * from './IconButton';
 export * from './IconTile';
 export * from './Illustration';
 export * from './ListRow';
+export * from './LoadingRow';
 export * from './MapPanelLayout';
 export * from './ProgressBar';
 export * from './QuantityText';

@@ -31,6 +31,8 @@ export const drive = {
   startRecording: 'Start recording',
   endDrive: 'End drive',
   endRoute: 'End route',
+  arrivedShort: 'Arrived',
+  makeRoom: 'Make room',
   stopDialog: {
     title: 'Stop recording or end the drive?',
     detail: 'Stop recording keeps your directions running. Your clips are saved either way.',

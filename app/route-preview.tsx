@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AlternativesMap } from '../src/components/routePreview/AlternativesMap';
+import { PreviewStatus } from '../src/components/routePreview/PreviewStatus';
+import { RouteOption } from '../src/components/routePreview/RouteOption';
+import { Button, ButtonRow, MapPanelLayout, Text } from '../src/components/ui';
+import { useRoutePreview } from '../src/hooks/useRoutePreview';
+import { strings } from '../src/i18n';
+import { spacing } from '../src/theme';
+
+export default function RoutePreviewScreen(): ReactElement | null {
+  const preview = useRoutePreview();
+  const {
+    status,
+    destination,
+    routes,
+    selectedIndex,
+    isStarting,
+    selectRoute,
+    startSelectedRoute,
+  } = preview;
+  if (!destination) return null;
+
+  const subtitle = status === 'ready' ? strings.plan.preview.trafficNote : destination.address;
+  const footer = status === 'ready' && (
+    <ButtonRow>
+      <Button
+        label={strings.drive.navigateOnly}
+        variant="secondary"
+        isDisabled={isStarting}
+        onPress={() => startSelectedRoute(false)}
+      />
+      <Button
+        label={strings.drive.start}
+        icon="videocam"
+        isBusy={isStarting}
+        onPress={() => startSelectedRoute(true)}
+      />
+    </ButtonRow>
+  );
+  return (
+    <MapPanelLayout
+      map={
+        <AlternativesMap
+          destination={destination}
+          routes={routes}
+          selectedIndex={selectedIndex}
+          onSelect={selectRoute}
+        />
+      }
+      footer={footer}
+    >
+      <View>
+        <Text variant="title" role="heading" numberOfLines={2}>
+          {destination.name}
+        </Text>
+        {!!subtitle && (
+          <Text variant="detail" color="textSubtle">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {status === 'ready' ? (
+        <View role="radiogroup" style={styles.options}>
+          {routes.map((route, index) => (
+            <RouteOption
+              key={index}
+              route={route}
+              isSelected={index === selectedIndex}
+              onPress={() => selectRoute(index)}
+            />
+          ))}
+        </View>
+      ) : (
+        <PreviewStatus status={status} retryInS={preview.retryInS} />
+      )}
+    </MapPanelLayout>
+  );
+}
+
+const styles = StyleSheet.create({ options: { gap: spacing.sm } });

@@ -1,0 +1,16 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While the screen is focused and `onBack` is set, Android's back button calls it instead. */
+export function useBackButton(onBack: (() => void) | null): void {
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused || !onBack || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused, onBack]);
+}

@@ -1,0 +1,86 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import type {} from '../../dev/simulator/Simulator';
+import type { SimulatorState } from '../../dev/simulator/simulatorStore';
+import { createPermissionState } from '../fakes/FakePermissionGateway';
+
+export const PHONE_SIZE = { width: 393, height: 852 };
+export const LANDSCAPE_SIZE = { width: 852, height: 393 };
+
+/** Messages of the browser's software renderer and of libraries, which the app cannot change. */
+const FOREIGN_WARNINGS =
+  /GL Driver Message|GPU stall|style props are deprecated|props\.pointerEvents is deprecated/;
+
+/** Like Playwright's `test`, but fails when the console shows an error or warning. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const problems: string[] = [];
+    page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+    page.on('console', (message) => {
+      const isProblem = message.type() === 'error' || message.type() === 'warning';
+      if (isProblem && !FOREIGN_WARNINGS.test(message.text())) problems.push(message.text());
+    });
+    await runTest(page);
+    expect(problems).toEqual([]);
+  },
+});
+
+export { expect };
+
+interface OpenPhoneOptions {
+  path?: string;
+  /** A first launch: onboarding shows and no permission has been asked. */
+  isFirstLaunch?: boolean;
+  simulator?: Partial<SimulatorState>;
+}
+
+export async function waitForApp(page: Page) {
+  await page.waitForFunction(() => window.simulator !== undefined, null, { timeout: 150_000 });
+}
+
+/** Opens the phone's page alone, without the frame and controls, on 10 January 2027 at 14:09. */
+export async function openPhone(
+  page: Page,
+  { path = '/', isFirstLaunch = false, simulator }: OpenPhoneOptions = {},
+) {
+  const permissions = createPermissionState(isFirstLaunch ? 'undetermined' : 'granted');
+  const settings = { storageLimitGB: 20, isLimitConfirmed: true, hasCompletedOnboarding: true };
+  const storedValues = {
+    'preview.simulator': JSON.stringify({ state: { permissions, ...simulator }, version: 0 }),
+    'preview.wallOffsetMs': String(Date.UTC(2027, 0, 10, 14, 9) - Date.now()),
+    ...(isFirstLaunch ? {} : { 'wayreel.settings': JSON.stringify(settings) }),
+  };
+  await page.addInitScript((values) => {
+    window.name = 'phone';
+    for (const [key, value] of Object.entries(values)) {
+      if (localStorage.getItem(key) === null) localStorage.setItem(key, value);
+    }
+  }, storedValues);
+  await page.setViewportSize(PHONE_SIZE);
+  await page.goto(path);
+  await waitForApp(page);
+}
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+export function openTab(page: Page, name: 'Map' | 'Routes' | 'Library' | 'Settings') {
+  return page.getByRole('tab', { name }).click();
+}
+
+export function setSimulatorState(page: Page, state: Partial<SimulatorState>) {
+  return page.evaluate((changes) => window.simulator.store.setState(changes), state);
+}
+
+export function fastForward(page: Page, durationS: number) {
+  return page.evaluate((seconds) => window.simulator.fastForward(seconds), durationS);
+}
+
+export async function restartApp(page: Page) {
+  await Promise.all([
+    page.waitForEvent('load'),
+    page.evaluate(() => window.simulator.restartApp()),
+  ]);
+  await waitForApp(page);
+}
