@@ -1,7 +1,7 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import { RouteFileError } from './routeFileError';
-import { getLineNumber, type XmlFragment } from './splitXml';
+import type { XmlFragment } from './splitXml';
 import { CDATA, COMMENT, INSTRUCTION } from './xmlPatterns';
 
 export type XmlAttributes = Partial<Record<string, string>>;
@@ -48,29 +48,24 @@ function wrapFragment(text: string, fragment: XmlFragment): string {
   return [...startTags, text, ...endTags].join('');
 }
 
-function findFaultLineNumber(xml: string, fragment: XmlFragment): number {
-  const text = xml.slice(fragment.startIndex, fragment.endIndex).replace(/\r\n?/g, '\n');
+/** Validates the unabridged text, which has all of its lines. */
+function findFaultLineNumber(fragment: XmlFragment): number {
+  const text = fragment.text.replace(/\r\n?/g, '\n');
   const validation = XMLValidator.validate(wrapFragment(text, fragment));
-  const lineOffset = validation === true ? 0 : validation.err.line - 1;
-  return getLineNumber(xml, fragment.startIndex) + lineOffset;
+  return fragment.lineNumber + (validation === true ? 0 : validation.err.line - 1);
 }
 
 /**
- * Returns a function that validates and parses one fragment of `xml`. fast-xml-parser reads one
- * character at a time and most of a recorded file is times and sensor values, so those go first.
+ * Returns a function that validates and parses one fragment. fast-xml-parser reads one
+ * character at a time and most of a recorded file is times and sensor values, so
+ * those are removed first.
  */
-export function createFragmentParser(
-  xml: string,
-  elementNames: string[],
-): (fragment: XmlFragment) => XmlNode[] {
+export function createFragmentParser(elementNames: string[]): (fragment: XmlFragment) => XmlNode[] {
   const unreadMarkup = createUnreadMarkupPattern(elementNames);
   return (fragment) => {
-    const text = removeUnreadMarkup(
-      xml.slice(fragment.startIndex, fragment.endIndex),
-      unreadMarkup,
-    );
+    const text = removeUnreadMarkup(fragment.text, unreadMarkup);
     const document = wrapFragment(text, fragment);
     if (XMLValidator.validate(document) === true) return parser.parse(document);
-    throw new RouteFileError({ cause: 'damaged', lineNumber: findFaultLineNumber(xml, fragment) });
+    throw new RouteFileError({ cause: 'damaged', lineNumber: findFaultLineNumber(fragment) });
   };
 }

@@ -1,6 +1,3 @@
-import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { getEncoding } from 'encoding-sniffer/sniffer';
-
 import type { Route } from '../../types/route';
 import { countPoints } from '../../utils/simplifyLine';
 import { normalizeRouteName } from '../routes/routeName';
@@ -8,7 +5,8 @@ import { createGpxVisitor } from './createGpxVisitor';
 import { createTcxVisitor } from './createTcxVisitor';
 import type { RouteDocument, RouteLine } from './routeDocument';
 import { RouteFileError } from './routeFileError';
-import { findRootElement } from './splitXml';
+import { skipProlog } from './skipProlog';
+import { TextStream } from './TextStream';
 import { visitXml } from './visitXml';
 
 /** Bytes decoded, or characters parsed, in one step. */
@@ -24,17 +22,6 @@ export interface ParsedRoute extends Pick<Route, 'source' | 'geometryKind' | 'se
   /** Empty when the file holds no name. */
   embeddedName: string;
   skippedPointCount: number;
-}
-
-function* decodeText(bytes: Uint8Array, chunkSize: number): Generator<void, string> {
-  const decoder = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'UTF-8' }));
-  const chunks: string[] = [];
-  for (let offset = 0; offset < bytes.length; offset += chunkSize) {
-    chunks.push(decoder.decode(bytes.subarray(offset, offset + chunkSize), { stream: true }));
-    yield;
-  }
-  chunks.push(decoder.decode());
-  return chunks.join('');
 }
 
 function getSegments(lines: RouteLine[]): Route['segments'] {
@@ -73,16 +60,12 @@ export function* parseRouteFile(
   bytes: Uint8Array,
   chunkSize = DEFAULT_CHUNK_SIZE,
 ): Generator<number | void, ParsedRoute> {
-  const xml = yield* decodeText(bytes, chunkSize);
-  if (!/\S/.test(xml)) throw new RouteFileError({ cause: 'empty' });
-
-  const root = findRootElement(xml);
-  const localRootName = root.name.slice(root.name.indexOf(':') + 1);
-  const format = FORMATS.find(({ rootName }) => rootName === localRootName);
+  const stream = new TextStream(bytes, chunkSize);
+  const rootName = yield* skipProlog(stream);
+  const format = FORMATS.find((candidate) => candidate.rootName === rootName);
   if (!format) throw new RouteFileError({ cause: 'unknownFormat' });
 
   const document: RouteDocument = { name: '', tracks: [], routes: [], waypointCount: 0 };
-  const options = { rootIndex: root.startIndex, fragmentLength: chunkSize };
-  yield* visitXml(xml, format.createVisitor(document), options);
+  yield* visitXml(stream, format.createVisitor(document));
   return { source: format.source, ...selectGeometry(document) };
 }

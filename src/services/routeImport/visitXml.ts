@@ -1,5 +1,6 @@
 import { createFragmentParser, type XmlAttributes, type XmlNode } from './createFragmentParser';
 import { splitXml } from './splitXml';
+import type { TextStream } from './TextStream';
 
 /** `path` lists the open elements from the root down, without namespace prefixes. */
 export interface XmlVisitor {
@@ -9,16 +10,9 @@ export interface XmlVisitor {
   closeElement(path: string[], text: string): void;
 }
 
-/**
- * Reports each element of `xml` to `visitor` in document order, one fragment per step.
- * Yields the fraction read.
- */
-export function* visitXml(
-  xml: string,
-  visitor: XmlVisitor,
-  { rootIndex, fragmentLength }: { rootIndex: number; fragmentLength: number },
-): Generator<number, void> {
-  const parseFragment = createFragmentParser(xml, visitor.elementNames);
+/** Reports each element of `stream` to `visitor` in document order, one fragment per step. */
+export function visitXml(stream: TextStream, visitor: XmlVisitor): Generator<number | void, void> {
+  const parseFragment = createFragmentParser(visitor.elementNames);
   const path: string[] = [];
   const texts: string[] = [];
 
@@ -54,9 +48,8 @@ export function* visitXml(
     });
   }
 
-  for (const fragment of splitXml(xml, rootIndex, fragmentLength)) {
-    const nodes = parseFragment(fragment);
-    visitNodes(nodes, 0, fragment.openNamesAtStart.length, fragment.openNamesAtEnd.length);
-    yield fragment.endIndex / xml.length;
-  }
+  return splitXml(stream, (fragment) => {
+    const { openNamesAtStart, openNamesAtEnd } = fragment;
+    visitNodes(parseFragment(fragment), 0, openNamesAtStart.length, openNamesAtEnd.length);
+  });
 }
