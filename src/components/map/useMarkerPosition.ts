@@ -12,9 +12,9 @@ export function useMarkerPosition({ lat, lon, isGliding }: MapMarker): LatLon {
   useEffect(() => {
     const from = positionRef.current;
     const to = { lat, lon };
-    if (!isGliding || (from.lat === lat && from.lon === lon)) return;
+    if (from.lat === lat && from.lon === lon) return;
 
-    const durationMs = getGlideDurationMs(from, to);
+    const durationMs = isGliding ? getGlideDurationMs(from, to) : 0;
     const startMs = performance.now();
     let frameId = requestAnimationFrame(function drawFrame() {
       const elapsedMs = performance.now() - startMs;
