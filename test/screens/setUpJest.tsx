@@ -1,5 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { TextDecoder } from 'node:util';
+
+// Where Node's Buffer exists, @exodus/bytes takes the global TextDecoder for Node's. Expo's reads
+// only UTF-8. On Hermes the library recognizes Expo's as a polyfill and decodes by itself.
+Object.defineProperty(globalThis, 'TextDecoder', { value: TextDecoder });
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
