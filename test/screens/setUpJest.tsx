@@ -10,3 +10,5 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+
+jest.mock('expo-video', () => jest.requireActual('./fakeExpoVideo'));

@@ -39,7 +39,13 @@ export function TelemetryCard({ clip, samples, store }: TelemetryCardProps): Rea
     <Card padding="none" style={styles.card}>
       <View style={styles.map}>
         {trace ? (
-          <AppMap {...trace} position={sample} positionMarker="dot" isInteractive={false} />
+          <AppMap
+            {...trace}
+            position={sample}
+            positionMarker="dot"
+            isPositionGliding={false}
+            isInteractive={false}
+          />
         ) : (
           <EmptyState isCompact icon="location-outline" {...strings.clip.noTelemetry} />
         )}
