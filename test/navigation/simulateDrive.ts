@@ -4,7 +4,7 @@ import { shiftPosition } from './trackShapes';
 
 export interface DriveOptions {
   seed?: number;
-  speedMps?: number;
+  speedMps?: number | ((drivenM: number) => number);
   /** The standard deviation of the position error on each axis. */
   noiseM?: number;
   /** How long a position error persists. 0 gives independent errors. */
@@ -64,7 +64,7 @@ function createWalker(points: LatLon[]): (distanceM: number) => LatLon & { headi
 
 /** One fix per second of a drive along `points`, from the first to the last. */
 export function simulateDrive(points: LatLon[], options: DriveOptions = {}): SimulatedFix[] {
-  const { seed = 1, speedMps = 15, noiseM = 0, correlationS = 0, stop } = options;
+  const { seed = 1, speedMps: speed = 15, noiseM = 0, correlationS = 0, stop } = options;
   const { headingNoiseDeg = noiseM, hasSpeed = true, hasHeading = true } = options;
   const getGaussian = createGaussian(seed);
   const walkTo = createWalker(points);
@@ -79,7 +79,8 @@ export function simulateDrive(points: LatLon[], options: DriveOptions = {}): Sim
   let drivenM = 0;
   while (fixes.length === 0 || fixes[fixes.length - 1].drivenM < lengthM) {
     const isStanding = stop !== undefined && drivenM >= stop.atM && remainingStopS > 0;
-    const position = walkTo(drivenM);
+    const speedMps = typeof speed === 'number' ? speed : speed(drivenM);
+ const position = walkTo(drivenM);
     const speedErrorMps = (noiseM / 20) * getGaussian();
     const headingErrorDeg = (isStanding ? 180 : headingNoiseDeg) * getGaussian();
     [eastM, northM] = [getNextErrorM(eastM), getNextErrorM(northM)];

@@ -26,7 +26,7 @@ export function extendDeviation(
 ): Deviation {
   const fix = fixes[fixes.length - 1];
   if (!deviation) return { startedAtMs: fix.timestampMs, durationMs: 0 };
-  const isStanding = fix.speedMps !== null && estimateMotion(fixes).speedMps === 0;
+  const { isStanding } = estimateMotion(fixes);
   const durationMs = Math.max(0, deviation.durationMs + (isStanding ? -elapsedMs : elapsedMs));
   return { startedAtMs: Math.min(deviation.startedAtMs, fix.timestampMs), durationMs };
 }

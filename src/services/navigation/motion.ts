@@ -11,6 +11,8 @@ const MIN_ACCURACY_M = 4;
 export interface Motion {
   /** 0 while standing still. */
   speedMps: number;
+  /** The speed is measured and below walking pace. A derived 0 can also be slow travel. */
+  isStanding: boolean;
   headingDeg: number | null;
   /** False when the heading comes from earlier positions, and so lags in a bend. */
   isHeadingMeasured: boolean;
@@ -62,6 +64,7 @@ export function estimateMotion(fixes: LocationFix[]): Motion {
   const isStanding = fix.speedMps !== null && speedMps < MIN_MOVING_SPEED_MPS;
   return {
     speedMps: isStanding ? 0 : speedMps,
+ isStanding,
     headingDeg: isStanding ? null : (measuredHeadingDeg ?? derived?.headingDeg ?? null),
     isHeadingMeasured: measuredHeadingDeg !== null,
   };

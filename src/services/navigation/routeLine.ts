@@ -12,6 +12,7 @@ export const CHUNK_EDGE_COUNT = 16;
 /** A recording that stood still scatters its points over about this length of line. */
 const CLUSTER_LENGTH_M = 100;
 const CLUSTER_RADIUS_M = 35;
+const MAX_ROUND_TRIP_OPENING_M = 250;
 const POINTS_PER_STEP = 1000;
 
 export interface Vertex extends LatLon {
@@ -195,4 +196,9 @@ export function getRouteDistanceM(line: RouteLine, pathM: number): number {
 
 export function getPointPathM(line: RouteLine, pointIndex: number): number {
   return interpolate(line.vertices, 'pointIndex', 'pathM', pointIndex);
+}
+
+export function isRoundTrip({ vertices, pathLengthM }: RouteLine): boolean {
+  const maxDistanceM = Math.min(MAX_ROUND_TRIP_OPENING_M, pathLengthM / 4);
+  return getDistanceM(vertices[0], vertices[vertices.length - 1]) < maxDistanceM;
 }

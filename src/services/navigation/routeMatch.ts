@@ -151,7 +151,7 @@ function selectSupportedCandidate(
     (candidate) => candidate.supportM >= getRequiredSupportM(match, candidate, isNearCurrentPass),
   );
   if (!supported) return null;
-  if (supported.pathM > match.pathM - MAX_SHORT_SKIP_M) return supported;
+  if (Math.abs(supported.pathM - match.pathM) <= MAX_SHORT_SKIP_M) return supported;
   const firstAhead = candidates.find(
     ({ pathM, isReversed, supportM }) =>
       !isReversed && pathM > match.pathM && supportM >= supported.supportM / 2,
@@ -163,7 +163,7 @@ function selectSupportedCandidate(
 function smoothPathM(expectedPathM: number, measuredPathM: number, motion: Motion): number {
   const errorM = measuredPathM - expectedPathM;
   if (Math.abs(errorM) > NEAR_OFFSET_M) return measuredPathM;
-  return expectedPathM + errorM * (motion.speedMps > 0 ? 0.5 : 0.2);
+  return expectedPathM + errorM * (motion.isStanding ? 0.2 : 0.5);
 }
 
 /** A derived heading lags too much to tell, so without a measured one the positions decide. */

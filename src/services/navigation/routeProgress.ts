@@ -1,5 +1,6 @@
 import type { LocationFix } from '../../types/geo';
 import { getDistanceM } from '../../utils/geo';
+import { hasArrived } from './arrival';
 import {
   type Deviation,
   extendDeviation,
@@ -10,7 +11,7 @@ import {
 import { isFixUsable } from './fixQuality';
 import { appendFix, estimateMotion, type Motion } from './motion';
 import { findNearestPathAheadM, findProjections } from './projection';
-import { clamp, type RouteLine } from './routeLine';
+import { isRoundTrip, type RouteLine } from './routeLine';
 import {
   createMatch,
   getMaxJoinPathM,
@@ -27,13 +28,14 @@ export const OUTAGE_DURATION_MS = 5000;
 
 /** After a longer outage the driver may have parked, so the last speed predicts nothing. */
 const MAX_PREDICTED_OUTAGE_S = 180;
-/** With `joinAt: 'start'`, the part of the track that counts as its start. */
+/** A rider this close to the first point is at the start, however many later passes are as close. */
+const START_TOLERANCE_M = 35;
+/** The part of a track that counts as its start. */
 const START_LENGTH_M = 100;
 /** Progress holds while the match falls back by less than this, which is noise. */
 const MAX_HELD_BACKTRACK_M = 25;
 /** Travel near the line, but along no pass of it, after which the driver is off the route. */
 const MAX_UNMATCHED_M = 250;
-const ARRIVAL_RADIUS_M = { min: 25, max: 40 };
 
 export interface FollowOptions {
   /** A track is an imported route: it is off route until joined, and can be ridden in reverse. */
@@ -63,7 +65,7 @@ export function createRouteProgress(options: FollowOptions): RouteProgress {
     status: 'onRoute',
     pathM: options.resumePathM ?? 0,
     match: null,
-    motion: { speedMps: 0, headingDeg: null, isHeadingMeasured: false },
+    motion: { speedMps: 0, isStanding: false, headingDeg: null, isHeadingMeasured: false },
     fixes: [],
     deviation: null,
     isWrongWay: false,
@@ -97,10 +99,8 @@ function findFirstMatch(
 ): RouteMatch | null {
   if (options.kind === 'directions' || pathM > 0) return joinLine(projections, motion, pathM);
   const isLedToStart = options.joinAt === 'start';
-  const maxPathM = Math.min(
-    getMaxJoinPathM(line, position),
-    isLedToStart ? START_LENGTH_M : Infinity,
-  );
+  const isAtStart = getDistanceM(position, line.vertices[0]) <= START_TOLERANCE_M;
+  const maxPathM = Math.min( getMaxJoinPathM(line, position), isLedToStart || isAtStart ? START_LENGTH_M : Infinity, );
   const match = joinLine(
     projections.filter((projection) => projection.pathM <= maxPathM),
     motion,
@@ -110,24 +110,6 @@ function findFirstMatch(
   // A rider who begins at the far end of a track rides it in reverse.
   const endMatch = joinLine(projections, motion, line.pathLengthM);
   return endMatch && createMatch(line.pathLengthM - endMatch.pathM, true);
-}
-
-function isRoundTrip(line: RouteLine): boolean {
-  const end = line.vertices[line.vertices.length - 1];
-  return getDistanceM(line.vertices[0], end) < Math.min(250, line.pathLengthM / 4);
-}
-
-function hasArrived(line: RouteLine, match: RouteMatch, observation: Observation): boolean {
-  const { position, motion } = observation;
-  const radiusM = clamp(18 + 0.7 * motion.speedMps, ARRIVAL_RADIUS_M.min, ARRIVAL_RADIUS_M.max);
-  const remainingM = line.pathLengthM - match.pathM;
-  if (match.isMatched) return remainingM <= radiusM;
-  // Reaching the end by another road counts if that road can have replaced the rest of the route.
-  return (
-    getDistanceM(position, line.vertices[line.vertices.length - 1]) <= radiusM &&
-    remainingM <= 2 * match.unmatchedM &&
-    (!isRoundTrip(line) || remainingM < match.pathM)
-  );
 }
 
 function updateDeviation(
