@@ -3,7 +3,9 @@ import type { Database, SqlValue } from 'sql.js';
 import {
   NAME_SEPARATOR,
   toMicrodegrees,
+  splitWordHead,
   WORD_FIELDS,
+  WORD_HEAD_LENGTH,
 } from '../../../src/services/places/placeFormat';
 import { splitQuery, splitWords } from '../../../src/services/places/searchWords';
 import { PLACE_CATEGORIES } from '../../../src/types/place';
@@ -26,8 +28,8 @@ const SCHEMA = `
     id INTEGER PRIMARY KEY, prominence REAL,
     south INTEGER, west INTEGER, north INTEGER, east INTEGER);
   CREATE TABLE place_words (
-    tile_id INTEGER, field INTEGER, word TEXT, place_id INTEGER,
-    PRIMARY KEY (tile_id, field, word, place_id)) WITHOUT ROWID;
+    head TEXT, tile_id INTEGER, tail TEXT, field INTEGER, place_id INTEGER,
+    PRIMARY KEY (head, tile_id, tail, field, place_id)) WITHOUT ROWID;
   CREATE TABLE common_prefixes (prefix TEXT PRIMARY KEY, entry_count INTEGER) WITHOUT ROWID;
   CREATE TABLE addresses (
     street_id INTEGER, number_words TEXT, number TEXT, lat INTEGER, lon INTEGER,
@@ -74,6 +76,16 @@ function joinNameWords(searchNames: string[], words: string[]): string {
   ]);
 }
 
+function createWordRows(words: PlaceWords, tileId: number, placeId: number): SqlValue[][] {
+  const initials = words.name.map(([initial]) => initial);
+  const indexWords = { ...words, name: [...words.name, ...initials] };
+  return (['name', 'keyword', 'context'] as const).flatMap((field) =>
+    indexWords[field]
+      .map(splitWordHead)
+      .map(({ head, tail }) => [head, tileId, tail, WORD_FIELDS[field], placeId]),
+  );
+}
+
 function writeTile(database: Database, tileId: number, firstId: number, tile: PlaceRecord[]): void {
   const { south, west, north, east } = getBounds(tile);
   const bounds = [south, west, north, east].map(toMicrodegrees);
@@ -93,9 +105,7 @@ function writeTile(database: Database, tileId: number, firstId: number, tile: Pl
     ];
     const position = [record.lat, record.lon].map(toMicrodegrees);
     placeRows.push([id, ...position, prominence, ...texts, name, category, address]);
-    for (const field of ['name', 'keyword', 'context'] as const) {
-      for (const word of words[field]) wordRows.push([tileId, WORD_FIELDS[field], word, id]);
-    }
+    wordRows.push(...createWordRows(words, tileId, id));
     for (const { houseNumber, lat, lon } of record.houses) {
       const numberWords = joinWords(splitQuery(houseNumber));
       addressRows.push([id, numberWords, houseNumber, ...[lat, lon].map(toMicrodegrees)]);
@@ -114,10 +124,10 @@ function writeDerivedTables(database: Database): void {
   );
   database.run(`
     WITH RECURSIVE prefixes (prefix, entry_count) AS (
-      SELECT word, count(*) FROM place_words GROUP BY word
+      SELECT head || tail, count(*) FROM place_words GROUP BY head, tail
       UNION ALL
       SELECT substr(prefix, 1, length(prefix) - 1), entry_count FROM prefixes
-      WHERE length(prefix) > 1)
+      WHERE length(prefix) > ${WORD_HEAD_LENGTH})
     INSERT INTO common_prefixes SELECT prefix, sum(entry_count) AS total FROM prefixes
     GROUP BY prefix HAVING total >= ${MIN_COMMON_ENTRY_COUNT}`);
 }

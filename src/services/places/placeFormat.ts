@@ -18,6 +18,21 @@ export interface PlaceTile {
   east: number;
 }
 
+/**
+ * `place_words` is ordered by a word's head, then by tile, then by its tail. One prefix is thus on
+ * few pages, and a search can still read only the nearest tiles. A name's initials are also
+ * stored, as heads of one character.
+ */
+export const WORD_HEAD_LENGTH = 2;
+
+export function splitWordHead(word: string): { head: string; tail: string } {
+  const characters = [...word];
+  return {
+    head: characters.slice(0, WORD_HEAD_LENGTH).join(''),
+    tail: characters.slice(WORD_HEAD_LENGTH).join(''),
+  };
+}
+
 export function toMicrodegrees(degrees: number): number {
   return Math.round(degrees * MICRODEGREES_PER_DEGREE);
 }

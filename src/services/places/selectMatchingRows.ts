@@ -13,9 +13,14 @@ import {
 /** "12" or "12b", but not "5th". */
 const HOUSE_NUMBER = /^\d+\D?$/;
 
-/** An index word with fewer entries is read from all tiles in one query. */
-const SINGLE_BATCH_ENTRY_COUNT = 400;
-const BATCH_GROWTH_FACTOR = 3;
+/** A word with fewer index entries than this is read from all tiles in one batch. */
+const FIRST_BATCH_ENTRY_COUNT = 400;
+
+interface RankedTile {
+  id: number;
+  /** The lowest cost that one of the tile's places can have. */
+  minCost: number;
+}
 
 interface WordFrequency {
   word: string;
@@ -25,11 +30,8 @@ interface WordFrequency {
 
 const tilesByDatabase = new WeakMap<RegionDatabase, PlaceTile[]>();
 
-/** Each tile with the lowest cost that one of its places can have, lowest first. */
-function rankTiles(
-  database: RegionDatabase,
-  origin: SearchOrigin,
-): { id: number; minCost: number }[] {
+/** Best first. */
+function rankTiles(database: RegionDatabase, origin: SearchOrigin): RankedTile[] {
   const tiles =
     tilesByDatabase.get(database) ?? database.selectRows<PlaceTile>('SELECT * FROM place_tiles');
   tilesByDatabase.set(database, tiles);
@@ -73,6 +75,17 @@ function createAddressQueries(
   });
 }
 
+/** Each batch is twice the previous one. The more index entries a word has, the smaller the first. */
+function splitIntoBatches(tiles: RankedTile[], entryCount: number): RankedTile[][] {
+  const batches: RankedTile[][] = [];
+  let size = Math.ceil((tiles.length * FIRST_BATCH_ENTRY_COUNT) / Math.max(entryCount, 1));
+  for (let start = 0; start < tiles.length; size *= 2) {
+    batches.push(tiles.slice(start, start + size));
+    start += size;
+  }
+  return batches;
+}
+
 export function sortByCost(rows: RankedRow[]): RankedRow[] {
   return [...rows].sort((first, second) => first.cost - second.cost);
 }
@@ -96,14 +109,9 @@ export function selectMatchingRows(
 
   let rows: RankedRow[] = [];
   for (const { entryCount, getSql, parameters } of queries) {
-    let batchSize = Math.ceil((tiles.length * SINGLE_BATCH_ENTRY_COUNT) / Math.max(entryCount, 1));
-    for (
-      let start = 0;
-      start < tiles.length;
-      start += batchSize, batchSize *= BATCH_GROWTH_FACTOR
-    ) {
+    for (const candidates of splitIntoBatches(tiles, entryCount)) {
       const maxCost = rows[MAX_TEXT_RESULT_COUNT - 1]?.cost ?? Infinity;
-      const batch = tiles.slice(start, start + batchSize).filter((tile) => tile.minCost < maxCost);
+      const batch = candidates.filter((tile) => tile.minCost < maxCost);
       if (batch.length === 0) break;
       const batchRows = database.selectRows<RankedRow>(
         getSql(batch.map(({ id }) => id)),

@@ -1,6 +1,6 @@
 import { MAX_TEXT_RESULT_COUNT } from '../../types/place';
 import type { SqlValue } from '../../types/region';
-import { NAME_SEPARATOR, WORD_FIELDS } from './placeFormat';
+import { NAME_SEPARATOR, splitWordHead, WORD_FIELDS } from './placeFormat';
 import { getSquaredDistanceSql, type PlaceRow, type SearchOrigin } from './placeRows';
 
 /** Sorts after every character, so that `prefix` to `prefix + this` spans all its words. */
@@ -63,11 +63,12 @@ function createQuery(
   const parameters: SqlValue[] = [];
   const bind: BindValue = (value) => `?${parameters.push(value)}`;
   const { columns, factor, join = '', condition } = getClauses(bind);
-  const wordRange = `word >= ${bind(indexWord)} AND word < ${bind(indexWord + MAX_CHARACTER)}`;
+  const { head, tail } = splitWordHead(indexWord);
+  const wordCondition = `head = ${bind(head)}
+    AND tail >= ${bind(tail)} AND tail < ${bind(tail + MAX_CHARACTER)}`;
   const squaredDistance = `(${getSquaredDistanceSql(origin)} + ${DISTANCE_FLOOR_M ** 2})`;
   // A word that matches only the context needs another word that matches the name.
-  const fields = [WORD_FIELDS.name, WORD_FIELDS.keyword];
-  if (words.length > 1) fields.push(WORD_FIELDS.context);
+  const lastField = words.length > 1 ? WORD_FIELDS.context : WORD_FIELDS.keyword;
 
   return {
     parameters,
@@ -79,7 +80,7 @@ function createQuery(
         FROM places AS place ${join}
         WHERE place.id IN (
           SELECT place_id FROM place_words
-          WHERE tile_id IN (${tileIds.join()}) AND field IN (${fields.join()}) AND ${wordRange})
+          WHERE tile_id IN (${tileIds.join()}) AND ${wordCondition} AND field <= ${lastField})
         AND ${condition} LIMIT -1)
       ORDER BY cost LIMIT ${MAX_TEXT_RESULT_COUNT}`,
   };
