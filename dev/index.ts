@@ -1,10 +1,7 @@
 import './preview.css';
 
+import { startPhone } from './phone/startPhone';
 import { PHONE_FRAME_NAME, showStage } from './stage';
 
 // The page loads twice: as the stage, and inside the stage's frame as the phone.
-if (window.name === PHONE_FRAME_NAME) {
-  void import('./phone/startPhone').then(({ startPhone }) => startPhone());
-} else {
-  void showStage();
-}
+void (window.name === PHONE_FRAME_NAME ? startPhone() : showStage());

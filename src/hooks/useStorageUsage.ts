@@ -14,10 +14,12 @@ interface StorageUsage {
   limitText: string;
   /** "2.6 GB locked", or null when nothing is locked. */
   lockedText: string | null;
+  /** Why usage exceeds the limit, or null when it does not. */
+  overLimitText: string | null;
 }
 
 export function useStorageUsage(): StorageUsage {
-  const { usedBytes, lockedBytes, limitBytes } = useStore(useServices().storage.store);
+  const { usedBytes, lockedBytes, limitBytes, overLimitReason } = useStore(useServices().storage.store);
   const formatter = useFormatter();
   const used = formatter.formatSize(usedBytes);
   const limit = formatter.formatGigabytes(limitBytes);
@@ -28,5 +30,6 @@ export function useStorageUsage(): StorageUsage {
     usedText: usedBytes === 0 || used.unit === limit.unit ? used.value : joinQuantity(used),
     limitText: strings.common.storageLimit(joinQuantity(limit)),
     lockedText: lockedBytes > 0 ? strings.common.storageLocked(locked) : null,
+    overLimitText: overLimitReason && strings.recording.overLimit[overLimitReason],
   };
 }

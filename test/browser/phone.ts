@@ -35,7 +35,7 @@ interface OpenPhoneOptions {
 }
 
 export async function waitForApp(page: Page) {
-  await page.waitForFunction(() => window.simulator !== undefined, null, { timeout: 150_000 });
+  await page.waitForFunction(() => window.simulator !== undefined, null, { timeout: 60_000 });
 }
 
 /** Opens the phone's page alone, without the frame and controls, on 10 January 2027 at 14:09. */
@@ -57,7 +57,7 @@ export async function openPhone(
     }
   }, storedValues);
   await page.setViewportSize(PHONE_SIZE);
-  await page.goto(path);
+  await page.goto(path, { timeout: 170_000 });
   await waitForApp(page);
 }
 

@@ -22,7 +22,7 @@ export function StorageBar({ height }: { height?: number }): ReactElement {
 }
 
 export function StorageMeter(): ReactElement {
-  const { usedText, limitText, lockedText } = useStorageUsage();
+  const { usedText, limitText, lockedText, overLimitText } = useStorageUsage();
   return (
     <View style={styles.meter}>
       <View style={styles.figures}>
@@ -36,6 +36,11 @@ export function StorageMeter(): ReactElement {
         )}
       </View>
       <StorageBar />
+      {overLimitText && (
+        <Text variant="detail" color="warning">
+          {overLimitText}
+        </Text>
+      )}
     </View>
   );
 }
