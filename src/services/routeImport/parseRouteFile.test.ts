@@ -195,6 +195,23 @@ describe('damage', () => {
   );
 });
 
+describe('long text', () => {
+  const photo = `<wpt><desc>${'QUJD&amp;\r\n'.repeat(20_000)}</desc></wpt>`;
+
+  it('is read in many steps', () => {
+    const steps = parseRouteFile(Buffer.from(formatGpx(photo, formatTrack('A'))));
+    const parseStepCount = [...steps].filter((fraction) => fraction === undefined).length;
+    expect(parseStepCount).toBeGreaterThan(10);
+  });
+
+  it.each([4999, 5000, 5001])('keeps entities and lines whole in chunks of %i', (chunkSize) => {
+    expect(parse(formatGpx(photo, '&'), chunkSize)).toEqual({
+      cause: 'damaged',
+      lineNumber: 20_004,
+    });
+  });
+});
+
 describe('properties', () => {
   const options = { seed: 20_270_110, numRuns: 1500 };
   const fixtureNames = ['track.gpx', 'garmin-route.gpx', 'course.tcx', 'activity.tcx'];

@@ -5,6 +5,9 @@ import { CDATA, COMMENT, INSTRUCTION, TAG } from './xmlPatterns';
 /** GPX and TCX files nest about 10 elements deep. */
 const MAX_DEPTH = 64;
 
+/** Longer text, such as an embedded photo, is cut too. */
+const MAX_UNCUT_TEXT_LENGTH = 4096;
+
 const MARKUP = new RegExp([TAG, COMMENT, CDATA, INSTRUCTION].join('|'), 'y');
 
 /** A part of the document that starts and ends outside any tag. */
@@ -14,6 +17,12 @@ export interface XmlFragment {
   /** The elements that are open where `text` starts and ends, outermost first. */
   openNamesAtStart: string[];
   openNamesAtEnd: string[];
+}
+
+/** The last index at which `text` can be cut without dividing an entity or a CRLF. */
+function findTextCutIndex(text: string): number {
+  const incompleteEnd = /&[^&;]*$|\r$/.exec(text.slice(-32));
+  return text.length - (incompleteEnd?.[0].length ?? 0);
 }
 
 /** Applies matched markup to `openNames`. Returns false when it breaks the nesting. */
@@ -53,11 +62,13 @@ export function* splitXml(
   }
 
   while (openNames.length <= MAX_DEPTH) {
-    let index = stream.text.indexOf('<', scannedLength);
-    if (index >= stream.chunkSize && openNames.length > 0) {
-      cutFragment(index);
-      index = scannedLength = 0;
+    const index = stream.text.indexOf('<', scannedLength);
+    const isLongText = index === -1 && stream.text.length - scannedLength > MAX_UNCUT_TEXT_LENGTH;
+    if (openNames.length > 0 && (isLongText || index >= stream.chunkSize)) {
+      cutFragment(isLongText ? findTextCutIndex(stream.text) : index);
+      scannedLength = 0;
       yield;
+      continue;
     }
     MARKUP.lastIndex = index;
     const match = index === -1 ? null : MARKUP.exec(stream.text);
