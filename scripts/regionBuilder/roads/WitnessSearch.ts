@@ -1,16 +1,16 @@
 import FlatQueue from 'flatqueue';
 
-import { ARC_SIZE } from '../../../src/services/directions/roadFormat';
+import * as roadFormat from '../../../src/services/directions/roadFormat';
 import type { ArcLists } from './ArcLists';
 
-export interface Shortcut {
+// A local copy: tsx and Vitest read an import through a getter, which slows the loops by a third.
+const { ARC_SIZE } = roadFormat;
+
+interface Shortcut {
   source: number;
   target: number;
   cost: number;
 }
-
-/** A search that stops early adds a needless shortcut, never a wrong one. */
-const MAX_SETTLED_COUNT = 400;
 
 /** Finds the shortcuts that removing a vertex needs: the paths through it that have no witness. */
 export class WitnessSearch {
@@ -26,14 +26,15 @@ export class WitnessSearch {
     this.costs = new Float64Array(vertexCount).fill(Infinity);
   }
 
-  findShortcuts(vertex: number): Shortcut[] {
+  /** A search that `maxSettledCount` stops early adds a needless shortcut, never a wrong one. */
+  findShortcuts(vertex: number, maxSettledCount: number): Shortcut[] {
     const { incoming, outgoing } = this;
     const shortcuts: Shortcut[] = [];
     const radiusMargin = this.getRadiusMargin(vertex);
     for (let inArc = incoming.starts[vertex]; inArc < incoming.ends[vertex]; inArc += ARC_SIZE) {
       const source = incoming.values[inArc];
       const inCost = incoming.values[inArc + 1];
-      this.searchAround(source, vertex, inCost + radiusMargin);
+      this.searchAround(source, vertex, inCost + radiusMargin, maxSettledCount);
       for (let arc = outgoing.starts[vertex]; arc < outgoing.ends[vertex]; arc += ARC_SIZE) {
         const target = outgoing.values[arc];
         const cost = inCost + outgoing.values[arc + 1];
@@ -72,7 +73,12 @@ export class WitnessSearch {
   }
 
   /** Dijkstra's algorithm from `source` up to `radius`, around `avoidedVertex`. */
-  private searchAround(source: number, avoidedVertex: number, radius: number): void {
+  private searchAround(
+    source: number,
+    avoidedVertex: number,
+    radius: number,
+    maxSettledCount: number,
+  ): void {
     const { costs, queue, reachedVertices } = this;
     const { values, starts, ends } = this.outgoing;
     while (reachedVertices.length > 0) costs[reachedVertices.pop()!] = Infinity;
@@ -81,7 +87,7 @@ export class WitnessSearch {
     reachedVertices.push(source);
     queue.push(source, 0);
 
-    for (let settledCount = 0; queue.length > 0 && settledCount < MAX_SETTLED_COUNT;) {
+    for (let settledCount = 0; queue.length > 0 && settledCount < maxSettledCount;) {
       const cost = queue.peekValue()!;
       const vertex = queue.pop()!;
       if (cost > costs[vertex]) continue;

@@ -4,6 +4,7 @@ import { getBearingDeg, getDistanceM } from '../../../src/utils/geo';
 import type { NodeTable } from './NodeTable';
 import type { Road, RoadData } from './readRoads';
 import type { Travel } from './roadTags';
+import { sortRoadsSpatially } from './sortRoadsSpatially';
 
 /** One direction of a road between two junctions. */
 export interface Edge {
@@ -47,27 +48,6 @@ export function listEdgeNodes({
   return startOffset < endOffset
     ? road.nodeIndexes.slice(startOffset, endOffset + 1)
     : road.nodeIndexes.slice(endOffset, startOffset + 1).reverse();
-}
-
-/** Interleaves the bits of the coordinates, so that nearby nodes mostly get nearby codes. */
-function getMortonCode(nodes: NodeTable, nodeIndex: number): number {
-  const row = (nodes.lats[nodeIndex] + 2 ** 28) >> 6;
-  const column = (nodes.lons[nodeIndex] + 2 ** 28) >> 6;
-  let code = 0;
-  for (let bit = 22; bit >= 0; bit -= 1) {
-    code = code * 4 + ((row >> bit) & 1) * 2 + ((column >> bit) & 1);
-  }
-  return code;
-}
-
-function sortRoadsSpatially({ roads, nodes }: RoadData): Road[] {
-  return roads
-    .map((road) => {
-      const middleNode = road.nodeIndexes[road.nodeIndexes.length >> 1];
-      return { road, code: getMortonCode(nodes, middleNode) };
-    })
-    .sort((first, second) => first.code - second.code)
-    .map(({ road }) => road);
 }
 
 /** Roads are split where they meet, and at barriers that limit access. */

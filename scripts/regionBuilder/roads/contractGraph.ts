@@ -3,7 +3,7 @@ import FlatQueue from 'flatqueue';
 import { ARC_SIZE, NO_MIDDLE } from '../../../src/services/directions/roadFormat';
 import { ArcLists } from './ArcLists';
 import type { WeightedGraph } from './buildTurnGraph';
-import { type Shortcut, WitnessSearch } from './WitnessSearch';
+import { WitnessSearch } from './WitnessSearch';
 
 /** A contraction hierarchy. Each vertex lists only its arcs to and from vertices of higher rank. */
 export interface Hierarchy {
@@ -13,13 +13,18 @@ export interface Hierarchy {
   incoming: ArcLists;
 }
 
-const SHORTCUT_RATIO_WEIGHT = 4;
+const SHORTCUT_RATIO_WEIGHT = 10;
+/** A vertex whose priority has risen still goes next if it is within this of the best. */
+const PRIORITY_TOLERANCE = 1;
+// A witness search settles this many vertices: few to estimate a priority, more before a removal.
+const QUICK_SETTLED_COUNT = 6;
+const THOROUGH_SETTLED_COUNT = 80;
 
 /** A graph from which vertices are removed one by one. A removed vertex keeps its own lists. */
 class ShrinkingGraph {
   readonly outgoing: ArcLists;
   readonly incoming: ArcLists;
-  readonly witnessSearch: WitnessSearch;
+  private readonly witnessSearch: WitnessSearch;
   /** The length of the longest chain of removed vertices below each vertex. */
   private readonly depths: Int32Array;
 
@@ -32,12 +37,14 @@ class ShrinkingGraph {
   }
 
   /** Lower goes first: few shortcuts for the arcs removed, and spread evenly over the graph. */
-  getPriority(vertex: number, shortcutCount: number): number {
+  estimatePriority(vertex: number): number {
+    const shortcutCount = this.witnessSearch.findShortcuts(vertex, QUICK_SETTLED_COUNT).length;
     const arcCount = this.outgoing.countArcs(vertex) + this.incoming.countArcs(vertex);
     return this.depths[vertex] + (SHORTCUT_RATIO_WEIGHT * shortcutCount) / Math.max(1, arcCount);
   }
 
-  removeVertex(vertex: number, shortcuts: Shortcut[]): void {
+  removeVertex(vertex: number): void {
+    const shortcuts = this.witnessSearch.findShortcuts(vertex, THOROUGH_SETTLED_COUNT);
     this.detachNeighbors(vertex, this.outgoing, this.incoming);
     this.detachNeighbors(vertex, this.incoming, this.outgoing);
     for (const { source, target, cost } of shortcuts) this.addArc(source, target, cost, vertex);
@@ -63,18 +70,17 @@ export function contractGraph(weightedGraph: WeightedGraph): Hierarchy {
   const graph = new ShrinkingGraph(weightedGraph);
   const queue = new FlatQueue<number>(vertexCount);
   for (let vertex = 0; vertex < vertexCount; vertex += 1) {
-    queue.push(vertex, graph.getPriority(vertex, graph.witnessSearch.findShortcuts(vertex).length));
+    queue.push(vertex, graph.estimatePriority(vertex));
   }
 
   const order = new Int32Array(vertexCount);
   for (let rank = 0; rank < vertexCount;) {
     const vertex = queue.pop()!;
-    const shortcuts = graph.witnessSearch.findShortcuts(vertex);
-    const priority = graph.getPriority(vertex, shortcuts.length);
-    if (priority > (queue.peekValue() ?? Infinity)) {
+    const priority = graph.estimatePriority(vertex);
+    if (priority > (queue.peekValue() ?? Infinity) + PRIORITY_TOLERANCE) {
       queue.push(vertex, priority);
     } else {
-      graph.removeVertex(vertex, shortcuts);
+      graph.removeVertex(vertex);
       order[rank++] = vertex;
     }
   }
@@ -84,6 +90,6 @@ export function contractGraph(weightedGraph: WeightedGraph): Hierarchy {
 /** Reuses the order of another metric's hierarchy, which is faster and keeps the same edge IDs. */
 export function contractGraphInOrder(weightedGraph: WeightedGraph, order: Int32Array): Hierarchy {
   const graph = new ShrinkingGraph(weightedGraph);
-  for (const vertex of order) graph.removeVertex(vertex, graph.witnessSearch.findShortcuts(vertex));
+  for (const vertex of order) graph.removeVertex(vertex);
   return { order, outgoing: graph.outgoing, incoming: graph.incoming };
 }

@@ -8,7 +8,7 @@ export interface TileLayout {
 }
 
 const TOP_BAND_SIZE = 512;
-const BAND_GROWTH_FACTOR = 6;
+const BAND_GROWTH_FACTOR = 32;
 const MAX_BAND_COUNT = 16;
 
 /**

@@ -1,9 +1,9 @@
-import { HierarchySearch } from './HierarchySearch';
+import { HierarchySearch, type Meeting } from './HierarchySearch';
 import type { HierarchyTiles, RoadNetwork } from './openRoadNetwork';
 import { getEdgeCost, getTurnCost, type Metric } from './routeCost';
 import type { Snap } from './snapWaypoint';
 import { decodeTurn } from './turnCode';
-import { type Path, unpackPath } from './unpackPath';
+import { unpackPath } from './unpackPath';
 import type { Seed } from './UpwardSearch';
 
 /** A way to leave a waypoint, with the cost of the route up to there. */
@@ -56,22 +56,25 @@ export class LegSearch {
     this.hierarchySearch = new HierarchySearch(this.tiles, this.sources, this.targets);
   }
 
-  /** `path` is null for a leg within one edge. */
-  findBestLeg(): { leg: Leg; path: Path | null } | null {
+  findBestLeg(): Leg | undefined {
     const directLeg = selectCheapest(this.listDirectLegs());
     const meeting = this.hierarchySearch.findBestMeeting(directLeg?.cost);
-    if (!meeting) return directLeg ? { leg: directLeg, path: null } : null;
-    const path = unpackPath(this.tiles, meeting);
-    return { leg: this.createLeg(path), path };
+    return meeting ? this.createLeg(meeting) : directLeg;
   }
 
-  createLeg({ vertices, cost }: Path): Leg {
+  createLeg(meeting: Meeting): Leg {
+    const vertices = unpackPath(this.tiles, meeting);
     const lastVertex = vertices[vertices.length - 1];
     const { departure } = selectCheapest(
       this.sources.filter((seed) => seed.vertex === vertices[0]),
     )!;
     const { arrival } = this.targets.find((seed) => seed.vertex === lastVertex)!;
-    return { departure, arrival, edgeIds: [departure.snap.edge.id, ...vertices], cost };
+    return {
+      departure,
+      arrival,
+      edgeIds: [departure.snap.edge.id, ...vertices],
+      cost: meeting.cost,
+    };
   }
 
   private listDirectLegs(): Leg[] {

@@ -31,7 +31,7 @@ export function findLegs(network: RoadNetwork, metric: Metric, waypoints: Snap[]
   for (const snaps of waypoints.slice(1)) {
     const departures = routes;
     const arrivedRoutes = snaps.flatMap((snap): PartialRoute[] => {
-      const leg = new LegSearch(network, metric, departures, [snap]).findBestLeg()?.leg;
+      const leg = new LegSearch(network, metric, departures, [snap]).findBestLeg();
       const previous = departures.find((departure) => departure === leg?.departure);
       return leg && previous ? [{ snap, cost: leg.cost, legs: [...previous.legs, leg] }] : [];
     });

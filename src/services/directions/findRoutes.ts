@@ -1,10 +1,10 @@
 import type { DirectionsOptions } from '../../types/directions';
 import { countTollStretches, getTypicalDurationS } from './describeRoutes';
-import { findAlternativePaths } from './findAlternativePaths';
+import { findAlternativeRoutes } from './findAlternativeRoutes';
 import { findLegs } from './findLegs';
 import { LegSearch } from './LegSearch';
 import type { RoadNetwork } from './openRoadNetwork';
-import { COST_PER_SECOND, type Metric } from './routeCost';
+import type { Metric } from './routeCost';
 import type { Snap } from './snapWaypoint';
 import { type RouteTrace, traceRoute } from './traceRoute';
 
@@ -24,7 +24,7 @@ function findTollFreeRoutes(
   bestRoute: RouteTrace,
 ): RouteTrace[] {
   if (countTollStretches(bestRoute) === 0) return [];
-  const leg = createLegSearch(network, 'tollFree', waypoints).findBestLeg()?.leg;
+  const leg = createLegSearch(network, 'tollFree', waypoints).findBestLeg();
   if (!leg) return [];
   const route = traceRoute(network, [leg]);
   const maxDurationS =
@@ -40,22 +40,19 @@ function findRouteChoices(
   maxRouteCount: number,
 ): RouteTrace[] {
   const search = createLegSearch(network, metric, waypoints);
-  const best = search.findBestLeg();
-  if (!best) return [];
-  const bestRoute = traceRoute(network, [best.leg]);
-  if (maxRouteCount === 1 || !best.path) return [bestRoute];
+  const bestLeg = search.findBestLeg();
+  if (!bestLeg) return [];
+  const bestRoute = traceRoute(network, [bestLeg]);
+  if (maxRouteCount === 1) return [bestRoute];
 
   const tollFreeRoutes = findTollFreeRoutes(network, waypoints, bestRoute);
-  const otherRoutes = findAlternativePaths({
-    tiles: search.tiles,
-    search: search.hierarchySearch,
-    bestPath: best.path,
-    travelCost: getTypicalDurationS(bestRoute) * COST_PER_SECOND,
-    usedEdgeIds: [bestRoute, ...tollFreeRoutes].flatMap(({ segments }) =>
-      segments.map(({ edge }) => edge.id),
-    ),
+  const otherRoutes = findAlternativeRoutes({
+    network,
+    search,
+    bestCost: bestLeg.cost,
+    routes: [bestRoute, ...tollFreeRoutes],
     maxCount: maxRouteCount - 1 - tollFreeRoutes.length,
-  }).map((path) => traceRoute(network, [search.createLeg(path)]));
+  });
   const alternatives = [...tollFreeRoutes, ...otherRoutes].sort(
     (first, second) => getTypicalDurationS(first) - getTypicalDurationS(second),
   );

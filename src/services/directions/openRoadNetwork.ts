@@ -19,12 +19,6 @@ export interface RoadNetwork {
 /** For each of the three caches. */
 const CACHE_SIZE_BYTES = 6 * BYTES_PER_MB;
 
-const ARC_QUERIES: Record<Metric, string> = {
-  fastest: 'SELECT arcs FROM road_fastest_tiles WHERE id = ?',
-  tollFree: `SELECT coalesce((SELECT arcs FROM road_toll_free_tiles WHERE id = fastest.id), arcs) AS arcs
-    FROM road_fastest_tiles AS fastest WHERE id = ?`,
-};
-
 function viewIntegers(bytes: Uint8Array): Int32Array {
   return new Int32Array(bytes.buffer, bytes.byteOffset, bytes.byteLength / 4);
 }
@@ -43,13 +37,16 @@ export function openRoadNetwork(database: RegionDatabase): RoadNetwork {
     return { roads: JSON.parse(row.roads), values: viewIntegers(row.edges) };
   }
 
-  function openHierarchy(metric: Metric): HierarchyTiles {
-    return new TileCache(
-      CACHE_SIZE_BYTES,
-      (tileId) =>
-        viewIntegers(selectTileRow<{ arcs: Uint8Array }>(ARC_QUERIES[metric], tileId).arcs),
-      (tile) => tile.byteLength,
-    );
+  function readFastestTile(tileId: number): Int32Array {
+    const sql = 'SELECT arcs FROM road_fastest_tiles WHERE id = ?';
+    return viewIntegers(selectTileRow<{ arcs: Uint8Array }>(sql, tileId).arcs);
+  }
+
+  /** The file stores only the tiles that differ from the fastest hierarchy's. */
+  function readTollFreeTile(tileId: number): Int32Array {
+    const sql = 'SELECT arcs FROM road_toll_free_tiles WHERE id = ?';
+    const [row] = database.selectRows<{ arcs: Uint8Array }>(sql, [tileId]);
+    return row ? viewIntegers(row.arcs) : fastest.getTile(tileId);
   }
 
   function findEdgeIds({ south, west, north, east }: Bounds): Set<number> {
@@ -65,9 +62,11 @@ export function openRoadNetwork(database: RegionDatabase): RoadNetwork {
   }
 
   const edgeTiles = new TileCache(CACHE_SIZE_BYTES, readEdgeTile, (tile) => tile.values.byteLength);
+  const fastest = new TileCache(CACHE_SIZE_BYTES, readFastestTile, (tile) => tile.byteLength);
+  const tollFree = new TileCache(CACHE_SIZE_BYTES, readTollFreeTile, (tile) => tile.byteLength);
   return {
     getEdge: (edgeId) => decodeEdge(edgeTiles.getTile(edgeId >> TILE_SHIFT), edgeId),
     findEdgeIds,
-    hierarchies: { fastest: openHierarchy('fastest'), tollFree: openHierarchy('tollFree') },
+    hierarchies: { fastest, tollFree },
   };
 }

@@ -2,14 +2,6 @@ import type { Meeting } from './HierarchySearch';
 import type { HierarchyTiles } from './openRoadNetwork';
 import { ARC_SIZE, INCOMING, NO_MIDDLE, OUTGOING, TILE_SHIFT, TILE_SIZE } from './roadFormat';
 
-/** A path through the turn graph. */
-export interface Path {
-  vertices: number[];
-  /** For each vertex, the cost up to the start of its edge. */
-  costs: number[];
-  cost: number;
-}
-
 /** An arc of the hierarchy within a path, with the path's cost up to each of its ends. */
 export interface PathArc {
   source: number;
@@ -27,7 +19,7 @@ function findArcOffset(tile: Int32Array, list: number, neighbor: number): number
 }
 
 /** Returns the two arcs that a shortcut stands for. Its middle vertex lists both. */
-export function splitShortcut(tiles: HierarchyTiles, shortcut: PathArc): PathArc[] {
+function splitShortcut(tiles: HierarchyTiles, shortcut: PathArc): PathArc[] {
   const { source, target, middle, sourceCost, targetCost } = shortcut;
   const tile = tiles.getTile(middle >> TILE_SHIFT);
   const firstList = 2 * (middle % TILE_SIZE);
@@ -64,20 +56,31 @@ export function listArcs({ forward, backward, cost }: Meeting): PathArc[] {
   return arcs;
 }
 
-export function unpackPath(tiles: HierarchyTiles, meeting: Meeting): Path {
+/** Every vertex of the path through `meeting`, in driving order. */
+export function unpackPath(tiles: HierarchyTiles, meeting: Meeting): number[] {
   const arcs = listArcs(meeting);
   const vertices = [arcs[0]?.source ?? meeting.forward.vertex];
-  const costs = [arcs[0]?.sourceCost ?? meeting.forward.cost];
   function appendArc(arc: PathArc): void {
-    if (arc.middle === NO_MIDDLE) {
-      vertices.push(arc.target);
-      costs.push(arc.targetCost);
-      return;
-    }
-    const halves = splitShortcut(tiles, arc);
-    appendArc(halves[0]);
-    appendArc(halves[1]);
+    if (arc.middle === NO_MIDDLE) vertices.push(arc.target);
+    else splitShortcut(tiles, arc).forEach(appendArc);
   }
   arcs.forEach(appendArc);
-  return { vertices, costs, cost: meeting.cost };
+  return vertices;
+}
+
+/**
+ * Finds the single turn at which `isPast` becomes true along a path, by binary search: it opens
+ * one shortcut on each level. Returns null when `isPast` holds for no arc's target.
+ */
+export function bisectPath(
+  tiles: HierarchyTiles,
+  arcs: PathArc[],
+  isPast: (vertex: number, cost: number) => boolean,
+): PathArc | null {
+  let arc = arcs.find(({ target, targetCost }) => isPast(target, targetCost));
+  while (arc && arc.middle !== NO_MIDDLE) {
+    const halves = splitShortcut(tiles, arc);
+    arc = halves[isPast(halves[0].target, halves[0].targetCost) ? 0 : 1];
+  }
+  return arc ?? null;
 }
