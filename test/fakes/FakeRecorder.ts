@@ -71,6 +71,7 @@ export class FakeRecorder extends Emitter<RecorderEvent> implements Recorder {
     if (!this.isCameraAvailable || !this.capabilities[camera]?.[resolution]) {
       throw new Error(`The ${camera} camera is unavailable at ${resolution}`);
     }
+    if (this.isStalled) throw new Error('No first frame arrived');
     if (!this.files.hasDirectory(filePath.split('/')[0])) {
       throw new Error(`The directory of ${filePath} does not exist`);
     }

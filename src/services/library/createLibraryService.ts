@@ -73,6 +73,7 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
     retainClip: (clipId) => clipStorage.retainClip(clipId),
     async setClipsLocked(clipIds, isLocked) {
       clipStorage.clips.setClipsLocked(clipIds, isLocked);
+      clipStorage.transactions.flushToDisk();
     },
     async deleteClips(clipIds) {
       const clips = clipIds.flatMap((clipId) => clipStorage.clips.getClip(clipId) ?? []);

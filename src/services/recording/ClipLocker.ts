@@ -9,6 +9,8 @@ interface Dependencies extends Pick<Adapters, 'clock' | 'createId' | 'reportErro
   clipStorage: ClipStorage;
 }
 
+type ClipSpan = Pick<LiveClip, 'id' | 'tripId' | 'startMs' | 'endMs' | 'hasStarted'>;
+
 const LOCKED_NOTICES: Record<TripEvent['kind'], RecordingNoticeKind> = {
   manualLock: 'clipLocked',
   impact: 'impactLocked',
@@ -17,15 +19,38 @@ const LOCKED_NOTICES: Record<TripEvent['kind'], RecordingNoticeKind> = {
 
 /** Locks the clips around an event. It is synchronous, so a lock never waits for the recorder. */
 export class ClipLocker {
-  private recentClips: LiveClip[] = [];
+  private recentClips: ClipSpan[] = [];
   /** Monotonic. A clip that starts before this time starts locked. */
   private windowEndMs = -Infinity;
 
   constructor(private readonly dependencies: Dependencies) {}
 
-  addClip(clip: LiveClip): void {
+  addClip(clip: ClipSpan): void {
     const nowMs = this.dependencies.clock.getMonotonicMs();
     this.recentClips = [...selectClipsToLock(this.recentClips, nowMs), clip];
+  }
+
+  /** Reads what an earlier process stored, so that a lock window can span a relaunch. */
+  restoreWindow(): void {
+    const { clipStorage, clock } = this.dependencies;
+    const nowMs = clock.getMonotonicMs();
+    const toMonotonicMs = (instant: string): number =>
+      Date.parse(instant) - clock.getWallTimeMs() + nowMs;
+
+    // A time in the future means that the clock was set back, so the real age is unknown.
+    const lockedAt = clipStorage.trips.getLastLockedAt();
+    if (lockedAt && toMonotonicMs(lockedAt) <= nowMs) {
+      this.windowEndMs = Math.max(this.windowEndMs, toMonotonicMs(lockedAt) + LOCK_AFTER_MS);
+    }
+    const storedClips = clipStorage.clips
+      .listNewestClips()
+      .filter((row) => !this.recentClips.some((clip) => clip.id === row.id))
+      .map(({ id, tripId, startedAt, durationS }) => {
+        const startMs = toMonotonicMs(startedAt);
+        return { id, tripId, startMs, endMs: startMs + durationS * 1000, hasStarted: true };
+      })
+      .filter((clip) => clip.startMs <= nowMs);
+    this.recentClips = [...selectClipsToLock(storedClips, nowMs), ...this.recentClips];
   }
 
   isWindowOpen(): boolean {
@@ -51,7 +76,7 @@ export class ClipLocker {
     }
   }
 
-  private storeEvent(clips: LiveClip[], event: Pick<TripEvent, 'kind' | 'didLock'>): void {
+  private storeEvent(clips: ClipSpan[], event: Pick<TripEvent, 'kind' | 'didLock'>): void {
     const { clipStorage, clock, createId } = this.dependencies;
     const eventClip = clips.filter((clip) => clip.hasStarted).pop() ?? clips[0];
     const offsetMs = (eventClip.endMs ?? clock.getMonotonicMs()) - eventClip.startMs;
@@ -67,5 +92,6 @@ export class ClipLocker {
         offsetS: Math.max(0, offsetMs / 1000),
       });
     });
+    clipStorage.transactions.flushToDisk();
   }
 }

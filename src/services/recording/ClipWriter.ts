@@ -59,8 +59,8 @@ export class ClipWriter {
     await timers
       .applyTimeout('stopRecording', recorder.stopRecording(), RECORDER_TIMEOUT_MS)
       .catch(reportError);
-    clipStorage.setLiveClip(null);
     attemptOperation(() => this.saveLiveRow(), reportError);
+    clipStorage.setLiveClip(null, false);
     this.finalizeLiveClip();
   }
 
@@ -103,6 +103,7 @@ export class ClipWriter {
   private replaceLiveRow(clip: LiveClip, filePath: string): void {
     const { clipStorage, locker } = this.dependencies;
     const { camera, resolution, fpsChosen } = clip.format;
+    const isLocked = locker.isWindowOpen();
     clipStorage.transactions.commitChanges(() => {
       this.saveLiveRow();
       clipStorage.clips.insertClip({
@@ -115,11 +116,11 @@ export class ClipWriter {
         camera,
         fpsChosen,
         fpsMinUsed: clip.fpsMinUsed,
-        locked: locker.isWindowOpen(),
+        locked: isLocked,
         state: 'recording',
       });
-      clipStorage.setLiveClip(clip);
     });
+    clipStorage.setLiveClip(clip, isLocked);
   }
 
   /** Stores the last reported figures, which finalizing then corrects. */

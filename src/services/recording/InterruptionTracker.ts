@@ -52,8 +52,9 @@ export class InterruptionTracker {
 
   /** `reason` is null when the recorder may still send one. */
   reportInterruption(reason: InterruptionReason | null): void {
-    const knownReason = reason === 'unknown' ? this.current?.reason : reason;
-    this.current = { reason: knownReason ?? this.current?.reason ?? 'unknown', isRetryDue: false };
+    const earlierReason = this.current?.reason ?? 'unknown';
+    const isSpecific = reason !== null && reason !== 'unknown';
+    this.current = { reason: isSpecific ? reason : earlierReason, isRetryDue: false };
     this.cancelWatchdog?.();
     this.cancelAnnouncement?.();
     if (reason) this.announceInterruption();

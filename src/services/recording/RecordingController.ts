@@ -76,8 +76,13 @@ export class RecordingController {
       // A stop has failed, or a start has succeeded after its timeout.
       recorder.stopRecording().catch(reportError);
     }
-    if (!trip || !clip || clip !== writer.liveClip) return;
-    if (event.type !== 'recordingProgress') return trip.interruptions.reportInterruption(null);
+    if (!trip || !clip) return;
+    if (event.type !== 'recordingProgress') {
+      if (clip === writer.liveClip) trip.interruptions.reportInterruption(null);
+      return;
+    }
+    // At a boundary, frames go to the previous clip until the live one has started.
+    if (clip !== writer.liveClip && clip !== trip.clip) return;
 
     if (clip.frameCount > previousFrameCount) {
       trip.interruptions.reportFrames(clip.durationS);

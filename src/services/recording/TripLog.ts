@@ -44,7 +44,7 @@ export class TripLog {
 
   /** The first frames of a clip end any gap before it. */
   logFrames(clip: LiveClip): void {
-    if (clip === this.recordedClip) return;
+    if (this.recordedClip && clip.startMs <= this.recordedClip.startMs) return;
     this.logGapUntil(clip.startMs);
     this.earlierClipsS = this.recordedS;
     this.recordedClip = clip;

@@ -63,8 +63,11 @@ export class TripRecorder {
   async advance(): Promise<void> {
     const { clipStorage, clock, conditions, device, locker, storageStop, writer } = this.context;
     const { clip } = this;
-    if (this.interruptions.current) return this.handleInterruption(this.interruptions.current);
     if (!clip) return;
+    if (this.interruptions.current) {
+      if (storageStop.isPending) storageStop.checkClip(clip);
+      return this.handleInterruption(this.interruptions.current);
+    }
     storageStop.checkClip(clip);
     clipStorage.pruneClips();
     const action = selectRecordingAction({
@@ -153,7 +156,9 @@ export class TripRecorder {
     try {
       await this.openClipWithFormat(format);
     } catch (error) {
-      if (!format.isAudioEnabled || error instanceof TimeoutError) throw error;
+      const canRetry =
+        !(error instanceof TimeoutError) && this.context.recorder.canStartRecording();
+      if (!format.isAudioEnabled || !canRetry) throw error;
       // A call may hold the microphone, and video matters more than sound.
       this.context.reportError(error);
       await this.openClipWithFormat({ ...format, isAudioEnabled: false });

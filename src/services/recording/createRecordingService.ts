@@ -9,7 +9,7 @@ import { RecordingController } from './RecordingController';
 
 export function createRecordingService(dependencies: RecordingDependencies): RecordingService {
   const context = createRecordingContext(dependencies);
-  const { alerts, clipStorage, conditions, finalizer, store, timers, writer } = context;
+  const { alerts, clipStorage, conditions, finalizer, locker, store, timers, writer } = context;
   const { permissions, recorder, reportError } = dependencies;
   const controller = new RecordingController(context);
   let isReconciled = false;
@@ -26,8 +26,11 @@ export function createRecordingService(dependencies: RecordingDependencies): Rec
   function recoverClips(): void {
     isReconciled = attemptOperation(() => {
       reconcileFootage(context);
-      const unfinalizedRows = clipStorage.clips.listClipFiles().filter((row) => !row.isFinalized);
-      void finalizer.finalizeRecoveredClips(unfinalizedRows.map((row) => row.id));
+      const clipIds = clipStorage.clips.listUnfinalizedClips().map((clip) => clip.id);
+      finalizer
+        .finalizeRecoveredClips(clipIds)
+        .then(() => locker.restoreWindow())
+        .catch(reportError);
     }, reportError);
   }
 

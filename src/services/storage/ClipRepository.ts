@@ -1,10 +1,11 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
 
 import type { AppDatabase } from '../../types/database';
 import { clips, telemetrySamples, tripEvents } from '../database/schema/footage';
 import type { FootageTransactions } from './FootageTransactions';
 
 export type ClipRow = typeof clips.$inferSelect;
+type ClipFile = Pick<ClipRow, 'id' | 'fileUri' | 'isFinalized'>;
 type NewClipRow = typeof clips.$inferInsert;
 
 const PAGE_ROW_COUNT = 16;
@@ -23,9 +24,19 @@ export class ClipRepository {
   }
 
   /** Every row, with only what reconciling rows and files needs. */
-  listClipFiles(): Pick<ClipRow, 'id' | 'fileUri' | 'state' | 'isFinalized'>[] {
-    const { id, fileUri, state, isFinalized } = clips;
-    return this.database.select({ id, fileUri, state, isFinalized }).from(clips).all();
+  listClipFiles(): ClipFile[] {
+    const { id, fileUri, isFinalized } = clips;
+    return this.database.select({ id, fileUri, isFinalized }).from(clips).all();
+  }
+
+  /** The last page of rows, oldest first. */
+  listNewestClips(): ClipRow[] {
+    const query = this.database.select().from(clips).orderBy(desc(clips.sequence));
+    return query.limit(PAGE_ROW_COUNT).all().reverse();
+  }
+
+  listUnfinalizedClips(): ClipRow[] {
+    return this.database.select().from(clips).where(eq(clips.isFinalized, false)).all();
   }
 
   listDeletedClips(): ClipRow[] {

@@ -46,16 +46,17 @@ export class ClipStorage {
     this.retention = new ClipRetention(clock);
     this.store = createStore(() => this.measureUsage());
     this.transactions.subscribe(() => {
-      attemptOperation(() => this.readLiveClipLock(), reportError);
+      attemptOperation(() => this.readLiveRow(), reportError);
       this.publishUsage();
     });
     settings.store.subscribe(() => this.publishUsage());
   }
 
   /** `clip` is read again at each `publishUsage`, as it grows. */
-  setLiveClip(clip: LiveClipUsage | null): void {
+  setLiveClip(clip: LiveClipUsage | null, isLocked: boolean): void {
     this.liveClip = clip;
-    this.isLiveClipLocked = false;
+    this.isLiveClipLocked = isLocked;
+    this.publishUsage();
   }
 
   publishUsage(): void {
@@ -146,8 +147,11 @@ export class ClipStorage {
     this.clips.removeDeletedRow(id);
   }
 
-  private readLiveClipLock(): void {
-    if (this.liveClip) this.isLiveClipLocked = !!this.clips.getClip(this.liveClip.id)?.locked;
+  /** Once its row is saved, the totals count the clip, so it is no longer the live one. */
+  private readLiveRow(): void {
+    const row = this.liveClip && this.clips.getClip(this.liveClip.id);
+    if (row?.state !== 'recording') this.liveClip = null;
+    this.isLiveClipLocked = row?.state === 'recording' && row.locked;
   }
 
   private isLimitConfirmed(): boolean {

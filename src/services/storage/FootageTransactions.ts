@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import type { AppDatabase } from '../../types/database';
 import { Emitter } from '../../utils/emitter';
 
@@ -31,5 +33,10 @@ export class FootageTransactions extends Emitter<void> {
       this.isOpen = false;
     }
     this.emit();
+  }
+
+  /** A commit survives a killed process, but only a checkpoint makes it survive a power loss. */
+  flushToDisk(): void {
+    this.database.all(sql`PRAGMA wal_checkpoint(PASSIVE)`);
   }
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, ne } from 'drizzle-orm';
+import { and, desc, eq, isNull, ne, sql } from 'drizzle-orm';
 
 import type { AppDatabase } from '../../types/database';
 import type { TelemetrySample, Trip, TripEvent, TripGap } from '../../types/footage';
@@ -7,8 +7,37 @@ import type { FootageTransactions } from './FootageTransactions';
 
 export type TripStatistics = Pick<Trip, 'distanceM' | 'topSpeedMps'>;
 
+type TelemetryStatements = Record<
+  'insertSample' | 'updateStatistics',
+  { run(values: Record<string, unknown>): unknown }
+>;
+
+function prepareTelemetryStatements(database: AppDatabase): TelemetryStatements {
+  const { placeholder } = sql;
+  const insertSample = database.insert(telemetrySamples).values({
+    clipId: placeholder('clipId'),
+    t: placeholder('t'),
+    lat: placeholder('lat'),
+    lon: placeholder('lon'),
+    speedMps: placeholder('speedMps'),
+    headingDeg: placeholder('headingDeg'),
+    accuracyM: placeholder('accuracyM'),
+  });
+  const updateStatistics = database
+    .update(trips)
+    .set({
+      distanceM: sql`${placeholder('distanceM')}`,
+      topSpeedMps: sql`${placeholder('topSpeedMps')}`,
+    })
+    .where(eq(trips.id, placeholder('tripId')));
+  return { insertSample: insertSample.prepare(), updateStatistics: updateStatistics.prepare() };
+}
+
 /** Reads and writes trips with their events, gaps and telemetry. */
 export class TripRepository {
+  /** They run every second of a drive. Prepared on first use, when the tables exist. */
+  private telemetryStatements: TelemetryStatements | null = null;
+
   constructor(
     private readonly database: AppDatabase,
     private readonly transactions: FootageTransactions,
@@ -33,6 +62,18 @@ export class TripRepository {
       .get();
     if (!clip) return null;
     return new Date(Date.parse(clip.startedAt) + clip.durationS * 1000).toISOString();
+  }
+
+  /** The time of the latest event that locked clips. */
+  getLastLockedAt(): string | null {
+    const event = this.database
+      .select({ occurredAt: tripEvents.occurredAt })
+      .from(tripEvents)
+      .where(eq(tripEvents.didLock, true))
+      .orderBy(desc(tripEvents.sequence))
+      .limit(1)
+      .get();
+    return event?.occurredAt ?? null;
   }
 
   insertTrip(trip: typeof trips.$inferInsert): void {
@@ -77,7 +118,8 @@ export class TripRepository {
 
   /** Announces no change: the Library would otherwise reload every second of a drive. */
   insertTelemetrySample(tripId: string, sample: TelemetrySample, statistics: TripStatistics): void {
-    this.database.insert(telemetrySamples).values(sample).run();
-    this.database.update(trips).set(statistics).where(eq(trips.id, tripId)).run();
+    this.telemetryStatements ??= prepareTelemetryStatements(this.database);
+    this.telemetryStatements.insertSample.run({ ...sample });
+    this.telemetryStatements.updateStatistics.run({ ...statistics, tripId });
   }
 }

@@ -1,4 +1,5 @@
 import type { Adapters } from '../../types/adapters';
+import { attemptOperation } from '../../utils/attemptOperation';
 import type { ClipStorage } from './ClipStorage';
 import {
   CLIPS_DIRECTORY,
@@ -11,26 +12,18 @@ import {
 /** The frame rate of an adopted file until it has been probed. */
 export const UNKNOWN_FPS = 0;
 
-interface Dependencies extends Pick<Adapters, 'clock' | 'createId' | 'files'> {
+interface Dependencies extends Pick<Adapters, 'clock' | 'createId' | 'files' | 'reportError'> {
   clipStorage: ClipStorage;
 }
 
-/** Saves partial clips and removes the rows that have no video behind them. */
-function reconcileRows({ clipStorage, files }: Dependencies, videoPaths: Set<string>): void {
-  const suspectRows = clipStorage.clips
-    .listClipFiles()
-    .filter((row) => !row.isFinalized || !videoPaths.has(row.fileUri));
-  for (const { id } of suspectRows) {
-    const clip = clipStorage.clips.getClip(id);
-    if (!clip || clipStorage.isFileRetained(id)) continue;
-    const sizeBytes = files.getSizeBytes(clip.fileUri);
-    if (!sizeBytes) {
-      clipStorage.deleteClips([clip]);
-      continue;
-    }
-    const recovery = clip.state === 'recording' ? 'recovered' : clip.recovery;
-    clipStorage.clips.updateClip(id, { state: 'saved', sizeBytes, recovery });
-  }
+/** Saves a partial clip, or removes the row when no video is behind it. */
+function reconcileRow({ clipStorage, files }: Dependencies, clipId: string): void {
+  const clip = clipStorage.clips.getClip(clipId);
+  if (!clip || clipStorage.isFileRetained(clipId)) return;
+  const sizeBytes = files.getSizeBytes(clip.fileUri);
+  if (!sizeBytes) return clipStorage.deleteClips([clip]);
+  const recovery = clip.state === 'recording' ? 'recovered' : clip.recovery;
+  clipStorage.clips.updateClip(clipId, { state: 'saved', sizeBytes, recovery });
 }
 
 function endOpenTrips({ clipStorage: { trips } }: Dependencies): void {
@@ -81,41 +74,31 @@ function listFilePaths({ files }: Dependencies, directoryPath: string): string[]
   return files.listFileNames(directoryPath).map((fileName) => `${directoryPath}/${fileName}`);
 }
 
-function deleteUnusedThumbnails(dependencies: Dependencies, clipIds: string[]): void {
-  const usedPaths = new Set(clipIds.map(getThumbnailPath));
-  for (const path of listFilePaths(dependencies, THUMBNAILS_DIRECTORY)) {
-    if (!usedPaths.has(path)) dependencies.files.deleteFile(path);
-  }
-}
-
 /**
  * Makes rows and files agree after a killed process, without deleting any video that the user or
  * pruning had not already deleted. No trip may be recording.
  */
 export function reconcileFootage(dependencies: Dependencies): void {
-  const { clipStorage, files } = dependencies;
+  const { clipStorage, files, reportError } = dependencies;
   clipStorage.clips.recalculateTotals();
   files.createDirectory(CLIPS_DIRECTORY);
   files.createDirectory(THUMBNAILS_DIRECTORY);
 
   const rows = clipStorage.clips.listClipFiles();
-  const knownPaths = new Set(rows.map((row) => row.fileUri));
-  const videoPaths = listFilePaths(dependencies, CLIPS_DIRECTORY).filter(isVideoFile);
-  const unknownPaths = videoPaths.filter((path) => !knownPaths.has(path));
-  const emptyPaths = unknownPaths.filter((path) => !files.getSizeBytes(path));
-
-  reconcileRows(dependencies, new Set(videoPaths));
+  const videoPaths = new Set(listFilePaths(dependencies, CLIPS_DIRECTORY).filter(isVideoFile));
+  const suspectRows = rows.filter((row) => !row.isFinalized || !videoPaths.has(row.fileUri));
+  for (const row of suspectRows) reconcileRow(dependencies, row.id);
   endOpenTrips(dependencies);
-  clipStorage.transactions.commitChanges(() =>
-    adoptFiles(
-      dependencies,
-      unknownPaths.filter((path) => !emptyPaths.includes(path)),
-    ),
-  );
-  for (const path of emptyPaths) files.deleteFile(path);
+
+  const knownPaths = new Set(rows.flatMap((row) => [row.fileUri, getThumbnailPath(row.id)]));
+  const unknownVideos = [...videoPaths].filter((path) => !knownPaths.has(path));
+  const adoptedVideos = unknownVideos.filter((path) => files.getSizeBytes(path));
+  clipStorage.transactions.commitChanges(() => adoptFiles(dependencies, adoptedVideos));
+
   clipStorage.unlinkDeletedClips();
-  deleteUnusedThumbnails(
-    dependencies,
-    rows.map((row) => row.id),
-  );
+  const unusedPaths = [
+    ...unknownVideos.filter((path) => files.getSizeBytes(path) === 0),
+    ...listFilePaths(dependencies, THUMBNAILS_DIRECTORY).filter((path) => !knownPaths.has(path)),
+  ];
+  for (const path of unusedPaths) attemptOperation(() => files.deleteFile(path), reportError);
 }

@@ -1,0 +1,271 @@
+import { describe, expect, it, vi } from 'vitest';
+
+import { strings } from '../../../src/i18n';
+import { flushPromises } from '../../fakes/FakeClock';
+import { listClipGapsMs } from './clipGaps';
+import { launchApp, launchRecordingApp } from './FootageApp';
+
+const { interruptions, spoken } = strings.recording;
+const NEVER_SETTLES = new Promise<never>(() => {});
+
+describe('in the background', () => {
+  it('records continuous clips for 5 minutes with JS timers stopped', async () => {
+    const app = await launchRecordingApp();
+    app.device.setState({ isForeground: false });
+    app.areTimersRunning = false;
+
+    await app.advanceSeconds(300);
+    app.device.setState({ isForeground: true });
+    await app.stopTrip();
+
+    expect(app.listClipRows().map((clip) => clip.durationS)).toEqual([60, 60, 60, 60, 60]);
+    expect(listClipGapsMs(app.listClipRows())).toEqual([0, 0, 0, 0]);
+  });
+
+  it('notices a stalled camera with JS timers stopped', async () => {
+    const app = await launchRecordingApp();
+    app.areTimersRunning = false;
+    app.recorder.isStalled = true;
+
+    await app.advanceSeconds(5);
+
+    expect(app.state.status).toBe('interrupted');
+  });
+
+  it('waits for the app to return when the OS forbids the camera', async () => {
+    const app = await launchRecordingApp();
+    const startClip = vi.spyOn(app.recorder, 'startClip');
+    app.device.setState({ isForeground: false });
+    app.recorder.isStartAllowed = false;
+    app.recorder.emit({ type: 'recordingInterrupted', reason: 'background' });
+    await app.advanceSeconds(100);
+    expect(startClip).not.toHaveBeenCalled();
+
+    app.recorder.isStartAllowed = true;
+    app.device.setState({ isForeground: true });
+    await flushPromises();
+
+    expect(app.state.status).toBe('recording');
+  });
+
+  it('locks and stops from the buttons of the notification', async () => {
+    const app = await launchRecordingApp();
+    await app.advanceSeconds(5);
+
+    app.recorder.emit({ type: 'notificationAction', action: 'lock' });
+    app.recorder.emit({ type: 'notificationAction', action: 'stop' });
+    await flushPromises();
+
+    expect(app.listClipRows()).toMatchObject([{ state: 'saved', locked: true }]);
+    expect(app.state.lastStop?.reason).toBe('user');
+  });
+});
+
+describe.each([0, 300])('an interruption whose file closes after %i ms', (finishDelayMs) => {
+  async function launchInterruptedApp() {
+    const app = await launchApp();
+    app.recorder.finishDelayMs = finishDelayMs;
+    const tripId = await app.startTrip();
+    await app.advanceSeconds(20);
+    app.recorder.interruptCapture('cameraInUse');
+    await app.advanceSeconds(40);
+    return { app, tripId };
+  }
+
+  it('keeps the partial clip and marks the trip interrupted', async () => {
+    const { app, tripId } = await launchInterruptedApp();
+
+    expect(app.state).toMatchObject({ status: 'interrupted', interruptionReason: 'cameraInUse' });
+    expect(app.library.getTripDetail(tripId)).toMatchObject({
+      trip: { state: 'interrupted' },
+      clips: [{ state: 'saved', durationS: 20, recovery: null }],
+    });
+  });
+
+  it('is announced once, aloud and by notification, with its reason', async () => {
+    const { app } = await launchInterruptedApp();
+
+    const { title, detail } = interruptions.cameraInUse;
+    expect(app.spokenAlerts).toEqual([spoken.interrupted]);
+    expect(app.notifications).toEqual([{ title, body: detail }]);
+  });
+
+  it('resumes the same trip and lists the gap when the camera returns', async () => {
+    const { app, tripId } = await launchInterruptedApp();
+
+    app.recorder.restoreCamera();
+    await app.advanceSeconds(5);
+
+    expect(app.state).toMatchObject({ status: 'recording', tripId, recordedS: 25 });
+    expect(app.library.getTripDetail(tripId)).toMatchObject({
+      trip: { state: 'recording' },
+      gaps: [{ startedAt: '2027-01-10T14:09:20.000Z', durationS: 40 }],
+    });
+    expect(app.spokenAlerts).toEqual([spoken.interrupted, spoken.resumed]);
+  });
+
+  it('leaves the trip interrupted, with a final gap, when the user stops first', async () => {
+    const { app, tripId } = await launchInterruptedApp();
+
+    await app.stopTrip();
+
+    expect(app.library.getTripDetail(tripId)).toMatchObject({
+      trip: { state: 'interrupted', stopReason: 'user' },
+      gaps: [{ durationS: 40 }],
+    });
+  });
+});
+
+describe('a failing recorder', () => {
+  it('resumes by itself after a failed write and keeps the partial clip', async () => {
+    const app = await launchRecordingApp();
+    await app.advanceSeconds(20);
+
+    app.recorder.failWrite();
+    await app.advanceSeconds(2);
+
+    expect(app.listClipRows()).toMatchObject([
+      { state: 'saved', recovery: 'recovered', durationS: 20 },
+      { state: 'recording' },
+    ]);
+  });
+
+  it('is announced once and leaves no empty clips while it keeps stalling', async () => {
+    const app = await launchRecordingApp();
+    await app.advanceSeconds(10);
+
+    app.recorder.isStalled = true;
+    await app.advanceSeconds(120);
+    await app.stopTrip();
+
+    expect(app.spokenAlerts).toEqual([spoken.interrupted]);
+    expect(app.listClipRows()).toMatchObject([{ durationS: 10 }]);
+  });
+
+  it('does not show REC during retries that deliver no frame', async () => {
+    const app = await launchRecordingApp();
+    app.recorder.isStalled = true;
+    await app.advanceSeconds(5);
+    const statuses = new Set();
+    app.recording.store.subscribe(({ status }) => statuses.add(status));
+
+    await app.advanceSeconds(60);
+
+    expect([...statuses]).toEqual(['interrupted']);
+  });
+
+  it('is an interruption when it sends no events at all', async () => {
+    const app = await launchRecordingApp();
+    vi.spyOn(app.recorder, 'emit').mockImplementation(() => {});
+
+    await app.advanceSeconds(5);
+
+    expect(app.state.status).toBe('interrupted');
+  });
+
+  it.each([
+    ['rejects', () => Promise.reject(new Error('No camera'))],
+    ['never settles', () => NEVER_SETTLES],
+  ])('refuses the trip and leaves no rows when startClip %s', async (_name, startClip) => {
+    const app = await launchApp();
+    vi.spyOn(app.recorder, 'startClip').mockImplementation(startClip);
+
+    const refusal = app.recording.startRecording();
+    await app.advanceSeconds(40);
+
+    expect(await refusal).toEqual({ reason: 'recorderFailed' });
+    expect(app.state).toMatchObject({ status: 'idle', lastStop: null });
+    expect([...app.listClipRows(), ...app.listTripRows()]).toEqual([]);
+  });
+
+  it('keeps the previous clip and resumes when a boundary never settles', async () => {
+    const app = await launchRecordingApp();
+    vi.spyOn(app.recorder, 'startClip').mockReturnValueOnce(NEVER_SETTLES);
+
+    await app.advanceSeconds(100);
+
+    expect(app.listClipRows()).toMatchObject([{ durationS: 70 }, { state: 'recording' }]);
+    expect(app.state.status).toBe('recording');
+  });
+
+  it('locks at once while a recorder call is pending', async () => {
+    const app = await launchRecordingApp();
+    await app.advanceSeconds(10);
+    vi.spyOn(app.recorder, 'startClip').mockReturnValue(NEVER_SETTLES);
+    void app.recording.switchCamera();
+    await flushPromises();
+
+    await app.recording.lockRecentFootage();
+
+    expect(app.listClipRows()[0].locked).toBe(true);
+  });
+
+  it.each([
+    ['rejects', () => Promise.reject(new Error('Busy'))],
+    ['never settles', () => NEVER_SETTLES],
+  ])('releases the camera and saves the clip when stopRecording %s', async (_name, stop) => {
+    const app = await launchRecordingApp();
+    await app.advanceSeconds(10);
+    vi.spyOn(app.recorder, 'stopRecording').mockImplementationOnce(stop);
+
+    void app.recording.stopRecording();
+    await app.advanceSeconds(15);
+
+    expect(app.state.status).toBe('idle');
+    expect(app.recorder.openClip).toBeNull();
+    expect(app.listClipRows()).toMatchObject([{ state: 'saved', isFinalized: true }]);
+  });
+
+  it('keeps rotating clips while thumbnails and notifications never settle', async () => {
+    const app = await launchRecordingApp();
+    vi.spyOn(app.recorder, 'probeClip').mockReturnValue(NEVER_SETTLES);
+    vi.spyOn(app.notifier, 'showNotification').mockReturnValue(NEVER_SETTLES);
+
+    app.device.setState({ batteryLevel: 0.03, isCharging: false });
+    await app.advanceSeconds(190);
+
+    expect(listClipGapsMs(app.listClipRows())).toEqual([0, 0, 0]);
+  });
+});
+
+describe('a failing database', () => {
+  function failDatabaseWrites(app) {
+    app.process.beforeWrite = (description) => {
+      if (!description.startsWith('writeFile')) throw new Error('database or disk is full');
+    };
+  }
+
+  it('lets the current clip run on until a row can be stored', async () => {
+    const app = await launchRecordingApp();
+    failDatabaseWrites(app);
+    await app.driveSeconds(80);
+    expect(app.state).toMatchObject({ status: 'recording', recordedS: 80 });
+
+    app.process.beforeWrite = () => {};
+    await app.advanceSeconds(1);
+
+    expect(app.listClipRows()).toMatchObject([{ durationS: 81 }, { state: 'recording' }]);
+  });
+
+  it('tells the driver that a lock has failed', async () => {
+    const app = await launchRecordingApp();
+    failDatabaseWrites(app);
+
+    await app.recording.lockRecentFootage();
+
+    expect(app.state).toMatchObject({ notice: { kind: 'lockFailed' }, isLiveClipLocked: false });
+  });
+
+  it('still stops the camera, and the next launch saves the clip', async () => {
+    const app = await launchRecordingApp();
+    await app.advanceSeconds(10);
+    failDatabaseWrites(app);
+
+    await app.stopTrip();
+
+    expect(app.recorder.openClip).toBeNull();
+    expect((await app.relaunch()).listClipRows()).toMatchObject([
+      { state: 'saved', durationS: 10 },
+    ]);
+  });
+});

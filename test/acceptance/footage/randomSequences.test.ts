@@ -1,0 +1,151 @@
+// FOOTAGE_SEQUENCE_COUNT and FOOTAGE_SEED select a longer or different run.
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import { BYTES_PER_MB } from '../../../src/utils/units';
+import { flushPromises } from '../../fakes/FakeClock';
+import { FootageApp, launchApp } from './FootageApp';
+import { FootageModel } from './FootageModel';
+
+const SEQUENCE_COUNT = Number(process.env.FOOTAGE_SEQUENCE_COUNT ?? 40);
+const SEED = Number(process.env.FOOTAGE_SEED ?? 20270110);
+
+interface World {
+  app: FootageApp;
+  model: FootageModel;
+  finishShares: (() => void)[];
+}
+
+function pickItem<Item>(items: readonly Item[], choice: number): Item | undefined {
+  return items[choice % items.length];
+}
+
+function setClipLocked({ app, model }: World, choice: number, isLocked: boolean) {
+  const clipId = pickItem(app.listClipIds(), choice);
+  if (!clipId) return;
+  model.expectLockState(clipId, isLocked);
+  void app.library.setClipsLocked([clipId], isLocked);
+}
+
+/** No command waits for the services, so that the commands of one step overlap. */
+const COMMANDS: Record<string, (world: World, choice: number) => unknown> = {
+  start: ({ app }, choice) =>
+    void app.recording.startRecording({ allowsSingleClip: choice % 2 === 0 }),
+  stop: ({ app }) => void app.recording.stopRecording(),
+  lock({ app, model }) {
+    model.expectLockWindow();
+    void app.recording.lockRecentFootage();
+  },
+  lockInLibrary: (world, choice) => setClipLocked(world, choice, true),
+  unlock: (world, choice) => setClipLocked(world, choice, false),
+  delete({ app, model }, choice) {
+    const clipId = pickItem(app.listClipIds(), choice);
+    if (!clipId) return;
+    model.expectDeletion(clipId);
+    void app.library.deleteClips([clipId]);
+  },
+  share({ app, model, finishShares }, choice) {
+    const clip = pickItem(
+      app.listClipRows().filter(({ state }) => state === 'saved'),
+      choice % 3,
+    );
+    if (!clip) return;
+    model.sharedIds.push(clip.id);
+    app.fileExporter.shareFile = () => new Promise((resolve) => finishShares.push(resolve));
+    void app.library.shareClip(clip.id);
+  },
+  async finishShare({ model, finishShares }) {
+    await flushPromises();
+    model.sharedIds.shift();
+    finishShares.shift()?.();
+    await flushPromises();
+  },
+  changeLimit: ({ app }, choice) => void app.storage.setStorageLimit(choice % 3 === 0 ? 10 : 5),
+  switchCamera: ({ app }) => void app.recording.switchCamera(),
+  changeThermalState: ({ app }, choice) =>
+    app.device.setState({
+      thermalState: pickItem(['nominal', 'fair', 'serious', 'critical'] as const, choice),
+    }),
+  changeClock: ({ app }, choice) => app.phone.clock.shiftWallTime((choice - 10) * 3_600_000),
+  interrupt: ({ app }) => app.recorder.interruptCapture('cameraInUse'),
+  restoreCamera: ({ app }) => app.recorder.restoreCamera(),
+  failWrite: ({ app }) => app.recorder.failWrite(),
+  toggleUnlinkFailure({ app: { phone } }) {
+    phone.files.shouldFailDeletes = !phone.files.shouldFailDeletes;
+  },
+  async killAndRelaunch(world) {
+    const { finishDelayMs, sizeFactor } = world.app.recorder;
+    world.app.process.kill();
+    await flushPromises();
+    world.finishShares.length = 0;
+    world.app = new FootageApp(world.app.phone);
+    Object.assign(world.app.recorder, { finishDelayMs, sizeFactor });
+    world.model.observeApp(world.app);
+    await world.app.launch();
+  },
+};
+
+/** Repeats make a running trip the usual state. */
+const commandName = fc.constantFrom(
+  ...Object.keys(COMMANDS),
+  'start',
+  'start',
+  'start',
+  'restoreCamera',
+);
+const step = fc.record({
+  commands: fc.array(fc.tuple(commandName, fc.nat(20), fc.nat(12)), { maxLength: 3 }),
+  // 60 s always crosses a clip boundary.
+  durationS: fc.constantFrom(1, 1, 10, 25, 60),
+});
+/** Near the 5 GB limit in all, so that most sequences prune and many fill up with locked clips. */
+const seededClip = fc.record({
+  sizeBytes: fc.constantFrom(100, 400, 700, 1200).map((sizeMB) => sizeMB * BYTES_PER_MB),
+  locked: fc.constantFrom(false, true, true),
+});
+const scenario = fc.record({
+  seededClips: fc.array(seededClip, { minLength: 7, maxLength: 11 }),
+  finishDelayMs: fc.constantFrom(0, 300),
+  sizeFactor: fc.constantFrom(0.8, 1, 1.5),
+  steps: fc.array(step, { minLength: 5, maxLength: 25, size: 'max' }),
+});
+
+it(
+  'keeps the storage and recording invariants through random sequences',
+  async () => {
+    const totals = { stepCount: 0, prunedCount: 0, storageStopCount: 0 };
+    const property = fc.asyncProperty(
+      scenario,
+      async ({ seededClips, steps, ...recorderTraits }) => {
+        const app = await launchApp({ resolution: '4K', fps: 60 });
+        await app.seedTrips([
+          { startedAt: '2027-01-01T08:00:00Z', clips: seededClips, getFix: null },
+        ]);
+        Object.assign(app.recorder, recorderTraits);
+        const world: World = { app, model: new FootageModel(), finishShares: [] };
+        world.model.observeApp(app);
+        void app.recording.startRecording({ allowsSingleClip: true });
+
+        for (const { commands, durationS } of steps) {
+          for (const [name, choice, microtaskCount] of commands) {
+            await COMMANDS[name](world, choice);
+            for (let index = 0; index < microtaskCount; index += 1) await Promise.resolve();
+          }
+          await world.app.advanceSeconds(durationS);
+          world.model.checkInvariants();
+          if (world.app.state.lastStop?.reason === 'storageFull') totals.storageStopCount += 1;
+        }
+        totals.stepCount += steps.length;
+        totals.prunedCount += world.model.prunedCount;
+        app.phone.sqlite.close();
+      },
+    );
+
+    await fc.assert(property, { numRuns: SEQUENCE_COUNT, seed: SEED });
+
+    if (process.env.FOOTAGE_SEQUENCE_COUNT) console.log(totals);
+    expect(totals.prunedCount).toBeGreaterThan(SEQUENCE_COUNT);
+    expect(totals.storageStopCount).toBeGreaterThan(0);
+  },
+  Math.max(60_000, SEQUENCE_COUNT * 1000),
+);
