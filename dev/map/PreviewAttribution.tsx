@@ -11,7 +11,7 @@ function getAttribution({ map, regions }: PreviewMap): string {
   const visibleRegions = regions.filter(({ bounds }) =>
     viewBounds.intersects([bounds.west, bounds.south, bounds.east, bounds.north]),
   );
-  if (visibleRegions.length === 0) return 'No map data here in the preview';
+  if (visibleRegions.length === 0) return 'No preview map here';
   return visibleRegions.every((region) => region.isSample)
     ? 'Sample region · fictional'
     : '© OpenStreetMap contributors';

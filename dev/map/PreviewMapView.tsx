@@ -4,7 +4,7 @@ import { type ReactElement, useEffect, useLayoutEffect, useRef } from 'react';
 import { toCoordinate } from '../../src/components/map/mercator';
 import type { CameraMove, LineSource, MapViewProps } from '../../src/types/mapView';
 import { applyLayers, toLayerSpecification } from './applyLayers';
-import { createBaseLayers, createTownLayers, getPalette } from './baseMapStyle';
+import { createBaseLayers, createLabelLayers, getPalette } from './baseMapStyle';
 import { PreviewAttribution } from './PreviewAttribution';
 import { PreviewMarker } from './PreviewMarker';
 import { useMapGestures } from './useMapGestures';
@@ -41,9 +41,10 @@ function useIdleAttribute(map: MapLibreMap, move: CameraMove | null): void {
 
 function PreviewSource({ map, source }: { map: MapLibreMap; source: LineSource }): null {
   useLayoutEffect(() => {
-    const existingSource = map.getSource<GeoJSONSource>(source.id);
-    if (existingSource) existingSource.setData(source.shape);
-    else map.addSource(source.id, { type: 'geojson', data: source.shape, lineMetrics: true });
+    const { id, shape, hasLineMetrics } = source;
+    const existingSource = map.getSource<GeoJSONSource>(id);
+    if (existingSource) existingSource.setData(shape);
+    else map.addSource(id, { type: 'geojson', data: shape, lineMetrics: hasLineMetrics });
   }, [map, source]);
   return null;
 }
@@ -56,7 +57,7 @@ function PreviewMapContent({ map, regions, ...props }: PreviewMap & MapViewProps
     applyLayers(map, [
       ...createBaseLayers(regions, palette),
       ...layers.map(toLayerSpecification),
-      ...createTownLayers(regions, palette),
+      ...createLabelLayers(regions, palette),
     ]);
   }, [map, regions, isDark, layers]);
   useIdleAttribute(map, props.cameraMove);

@@ -13,6 +13,7 @@ const DARK_PALETTE = {
   land: '#0F1326',
   green: '#101F27',
   water: '#16305A',
+  sea: '#122548',
   building: '#1A1F3A',
   minorRoad: '#2A3054',
   middleRoad: '#323961',
@@ -26,6 +27,7 @@ const LIGHT_PALETTE: Palette = {
   land: '#F1F2F8',
   green: '#DFEBE0',
   water: '#BCD4F2',
+  sea: '#BCD4F2',
   building: '#E1E3EE',
   minorRoad: '#FFFFFF',
   middleRoad: '#FFFFFF',
@@ -99,10 +101,6 @@ function selectData(
   return { id: `${source}-${sourceLayer}-${variant}`, source, 'source-layer': sourceLayer };
 }
 
-function createLabelPaint(palette: Palette): SymbolLayerSpecification['paint'] {
-  return { 'text-color': palette.label, 'text-halo-color': palette.land, 'text-halo-width': 1.4 };
-}
-
 function createRegionLayers(region: PreviewRegion, palette: Palette): LayerSpecification[] {
   const createFill = (name: 'land' | 'green' | 'water' | 'building'): LayerSpecification => ({
     ...selectData(region, name),
@@ -132,22 +130,6 @@ function createRegionLayers(region: PreviewRegion, palette: Palette): LayerSpeci
       createLine(name, palette.casing, createWidth(ROAD_WIDTHS[name], 1.5), 'casing'),
     ),
     ...ROAD_CLASSES.map((name) => createLine(name, palette[name], createWidth(ROAD_WIDTHS[name]))),
-    ...ROAD_CLASSES.map((name): LayerSpecification => ({
-      ...selectData(region, name, 'label'),
-      type: 'symbol',
-      minzoom: name === 'minorRoad' ? 15.5 : 14,
-      layout: {
-        'symbol-placement': 'line',
-        'symbol-spacing': 420,
-        'text-field': ['get', 'name'],
-        'text-font': [LABEL_FONT],
-        'text-size': 11.5,
-        'text-padding': 10,
-        'text-max-angle': 25,
-        'text-pitch-alignment': 'viewport',
-      },
-      paint: createLabelPaint(palette),
-    })),
   ];
 }
 
@@ -155,27 +137,56 @@ function createRegionLayers(region: PreviewRegion, palette: Palette): LayerSpeci
 export function createBaseLayers(regions: PreviewRegion[], palette: Palette): LayerSpecification[] {
   return [
     { id: 'background', type: 'background', paint: { 'background-color': palette.land } },
-    { id: 'sea', type: 'fill', source: 'sea', paint: { 'fill-color': palette.water } },
+    { id: 'sea', type: 'fill', source: 'sea', paint: { 'fill-color': palette.sea } },
     ...regions.flatMap((region) => createRegionLayers(region, palette)),
   ];
 }
 
 /** The layers above the app's lines. Towns come last, so they win label collisions. */
-export function createTownLayers(regions: PreviewRegion[], palette: Palette): LayerSpecification[] {
-  return regions.flatMap((region) =>
-    ['village', 'town'].map((name) => ({
-      ...selectData(region, name),
-      type: 'symbol',
-      maxzoom: 16,
-      layout: {
-        'text-field': ['get', 'name'],
-        'text-font': [LABEL_FONT],
-        'text-size': name === 'town' ? 14 : 11.5,
-        'text-padding': 8,
-        'text-anchor': 'bottom',
-        'text-offset': [0, -0.6],
-      },
-      paint: createLabelPaint(palette),
-    })),
-  );
+export function createLabelLayers(
+  regions: PreviewRegion[],
+  palette: Palette,
+): LayerSpecification[] {
+  const text: SymbolLayerSpecification['layout'] = {
+    'text-field': ['get', 'name'],
+    'text-font': [LABEL_FONT],
+    'text-padding': 10,
+  };
+  const paint = {
+    'text-color': palette.label,
+    'text-halo-color': palette.land,
+    'text-halo-width': 1.4,
+  };
+  const createStreetLabels = (region: PreviewRegion, name: string): LayerSpecification => ({
+    ...selectData(region, name, 'label'),
+    type: 'symbol',
+    minzoom: name === 'minorRoad' ? 15.5 : 14,
+    layout: {
+      ...text,
+      'symbol-placement': 'line',
+      'symbol-spacing': 420,
+      'text-size': 11.5,
+      'text-max-angle': 25,
+      'text-pitch-alignment': 'viewport',
+      // At driving zoom a name runs beside its street, clear of the route line.
+      'text-offset': ['step', ['zoom'], ['literal', [0, 0]], 16, ['literal', [0, -1.4]]],
+    },
+    paint,
+  });
+  const createTownLabels = (region: PreviewRegion, name: string): LayerSpecification => ({
+    ...selectData(region, name),
+    type: 'symbol',
+    maxzoom: 16,
+    layout: {
+      ...text,
+      'text-size': name === 'town' ? 14 : 11.5,
+      'text-anchor': 'bottom',
+      'text-offset': [0, -0.9],
+    },
+    paint,
+  });
+  return regions.flatMap((region) => [
+    ...ROAD_CLASSES.map((name) => createStreetLabels(region, name)),
+    ...['village', 'town'].map((name) => createTownLabels(region, name)),
+  ]);
 }

@@ -30,6 +30,7 @@ export function useMapGestures(map: MapLibreMap, props: MapViewProps): void {
   const reportGestureEnd = useEffectEvent(() => props.onGestureEnd(fromLngLat(map.getCenter())));
 
   useEffect(() => {
+    let hasGestureMoved = false;
     let longPressTimer: ReturnType<typeof setTimeout> | undefined;
     const cancelLongPress = (): void => clearTimeout(longPressTimer);
     const startLongPress = ({ lngLat }: MapMouseEvent | MapTouchEvent): void => {
@@ -37,7 +38,6 @@ export function useMapGestures(map: MapLibreMap, props: MapViewProps): void {
       longPressTimer = setTimeout(() => reportLongPress(lngLat), LONG_PRESS_DELAY_MS);
     };
 
-    // Only a camera event that a gesture caused has an `originalEvent`.
     const subscriptions = [
       map.on('click', (event) => reportPress(event)),
       map.on('mousedown', startLongPress),
@@ -45,12 +45,15 @@ export function useMapGestures(map: MapLibreMap, props: MapViewProps): void {
       map.on('mouseup', cancelLongPress),
       map.on('touchend', cancelLongPress),
       map.on('move', ({ originalEvent }) => {
-        if (!originalEvent) return;
+        // A move that the app or a resize caused has no `originalEvent`, nor has a wheel zoom.
+        if (!originalEvent && !map.scrollZoom.isZooming()) return;
+        hasGestureMoved = true;
         cancelLongPress();
         reportGestureMove();
       }),
-      map.on('moveend', ({ originalEvent }) => {
-        if (originalEvent) reportGestureEnd();
+      map.on('moveend', () => {
+        if (hasGestureMoved) reportGestureEnd();
+        hasGestureMoved = false;
       }),
     ];
     return () => {

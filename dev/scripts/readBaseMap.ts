@@ -1,10 +1,9 @@
 import type { Feature, LineString, Point, Polygon, Position } from 'geojson';
 
+import { NodeCollector } from '../../scripts/regionBuilder/NodeCollector';
 import type { OsmRelation, OsmTags, ReadOsmElements } from '../../scripts/regionBuilder/osm';
-import { NodeTable } from '../../scripts/regionBuilder/roads/NodeTable';
-import { NumberList } from '../../scripts/regionBuilder/roads/NumberList';
+import type { NodeTable } from '../../scripts/regionBuilder/roads/NodeTable';
 import { toCoordinate } from '../../src/components/map/mercator';
-import { COORDINATE_UNITS_PER_DEGREE } from '../../src/services/directions/roadFormat';
 import { createPolygons, joinRings } from './rings';
 
 /** `tags` lists the `key=value` pairs that select a layer; `*` matches any value. */
@@ -74,9 +73,7 @@ interface OsmData {
 }
 
 async function readOsmData(readElements: ReadOsmElements): Promise<OsmData> {
-  const ids = new NumberList(Float64Array);
-  const lats = new NumberList(Int32Array);
-  const lons = new NumberList(Int32Array);
+  const nodeCollector = new NodeCollector();
   const ways: OsmData['ways'] = new Map();
   const relations: OsmRelation[] = [];
   const settlements: { feature: BaseMapFeature; population: number }[] = [];
@@ -86,9 +83,7 @@ async function readOsmData(readElements: ReadOsmElements): Promise<OsmData> {
       if (element.type === 'way') ways.set(element.id, element);
       if (element.type === 'relation') relations.push(element);
       if (element.type !== 'node') continue;
-      ids.push(element.id);
-      lats.push(Math.round(element.lat * COORDINATE_UNITS_PER_DEGREE));
-      lons.push(Math.round(element.lon * COORDINATE_UNITS_PER_DEGREE));
+      nodeCollector.addNode(element);
       const layer = element.tags && findLayer(element.tags, 'point');
       if (!layer) continue;
       settlements.push({
@@ -102,7 +97,7 @@ async function readOsmData(readElements: ReadOsmElements): Promise<OsmData> {
     }
   }
   settlements.sort((first, second) => second.population - first.population);
-  const nodes = new NodeTable(ids.toArray(), lats.toArray(), lons.toArray());
+  const nodes = nodeCollector.createTable();
   return { nodes, ways, relations, settlements: settlements.map(({ feature }) => feature) };
 }
 

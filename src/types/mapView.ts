@@ -20,6 +20,8 @@ export interface CameraMove {
 
 export interface LineSource {
   id: string;
+  /** Needed for a `gradient`. It distorts dashes. */
+  hasLineMetrics: boolean;
   /** One feature per segment. */
   shape: FeatureCollection<LineString, { lineId: string; segmentIndex: number }>;
 }
@@ -55,7 +57,7 @@ export interface MapViewProps {
   cameraMove: CameraMove | null;
   /** The ids and order of `sources` and `layers` never change. */
   sources: LineSource[];
-  /** From bottom to top. */
+  /** From bottom to top, in the order of their sources. */
   layers: LineLayer[];
   markers: MapMarker[];
   isInteractive: boolean;

@@ -1,4 +1,4 @@
-import { type MapState, MapView, MarkerView, ShapeSource } from '@rnmapbox/maps';
+import { type MapState, MapView, MarkerView } from '@rnmapbox/maps';
 import { type ComponentProps, type ReactElement, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,7 +7,7 @@ import { toCoordinate, toLatLon } from '../../components/map/mercator';
 import { useMarkerPosition } from '../../components/map/useMarkerPosition';
 import type { MapMarker, MapViewProps } from '../../types/mapView';
 import { MapboxCamera } from './MapboxCamera';
-import { MapboxLineLayer } from './MapboxLineLayer';
+import { MapboxLines } from './MapboxLines';
 
 const DARK_STYLE_URL = 'mapbox://styles/mapbox/dark-v11';
 const LIGHT_STYLE_URL = 'mapbox://styles/mapbox/light-v11';
@@ -82,13 +82,7 @@ export function MapboxMap(props: MapViewProps): ReactElement {
       onMapIdle={reportGestureEnd}
     >
       {cameraMove && <MapboxCamera move={cameraMove} />}
-      {/* A source serializes its shape on every render, which changing child layers would cause. */}
-      {props.sources.map(({ id, shape }) => (
-        <ShapeSource key={id} id={id} shape={shape} lineMetrics />
-      ))}
-      {layers.map((layer) => (
-        <MapboxLineLayer key={layer.id} layer={layer} />
-      ))}
+      <MapboxLines sources={props.sources} layers={layers} />
       {props.markers.map((marker) => (
         <MapboxMarker key={marker.id} marker={marker} />
       ))}

@@ -7,10 +7,10 @@ import { createMapboxMapView } from './createMapboxMapView';
 
 const mockSetCamera = jest.fn();
 const mockQueryFeatures = jest.fn();
-const mockRenderSource = jest.fn(() => null);
+const mockRenderSource = jest.fn((props) => props.children);
 
 jest.mock('@rnmapbox/maps', () => {
-  const { memo, useImperativeHandle } = jest.requireActual('react');
+  const { useImperativeHandle } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
   return {
     setAccessToken: jest.fn(),
@@ -23,8 +23,7 @@ jest.mock('@rnmapbox/maps', () => {
       useImperativeHandle(ref, () => ({ setCamera: mockSetCamera }));
       return null;
     },
-    // Like the library's, this source renders only when a prop changes.
-    ShapeSource: memo((props) => mockRenderSource(props)),
+    ShapeSource: (props) => mockRenderSource(props),
     LineLayer: (props) => <View testID={props.id} layerProps={props} />,
     MarkerView: (props) => <View testID="marker" {...props} />,
   };

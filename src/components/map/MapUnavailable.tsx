@@ -21,10 +21,10 @@ export function MapUnavailable({ viewSize }: { viewSize: ViewSize | null }): Rea
     viewSize !== null &&
     (viewSize.width < MIN_FULL_SIZE.width || viewSize.height < MIN_FULL_SIZE.height);
   return (
-    <View style={[styles.container, { backgroundColor: colors.background }]}>
+    <View style={[styles.container, { backgroundColor: colors.surface }]}>
       <View style={StyleSheet.absoluteFill} aria-hidden>
         <Svg width="100%" height="100%" viewBox="0 0 400 400" preserveAspectRatio="xMidYMid slice">
-          <Path d={ROAD_PATTERN} fill="none" stroke={colors.surfaceRaised} strokeWidth={3} />
+          <Path d={ROAD_PATTERN} fill="none" stroke={colors.outline} strokeWidth={3} />
         </Svg>
       </View>
       <IconTile icon="map-outline" size={isCompact ? 32 : 48} />

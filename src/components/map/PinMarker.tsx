@@ -40,11 +40,14 @@ function StartDot(): ReactElement {
 }
 
 function LabelBubble({ text, isSelected }: { text: string; isSelected?: boolean }): ReactElement {
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   const { floating } = useSurfaceStyles();
-  const selectedStyle = { backgroundColor: colors.primary, borderColor: colors.primary };
+  const restingColor = scheme === 'dark' ? colors.surfaceRaised : colors.surface;
+  const colorStyle = isSelected
+    ? { backgroundColor: colors.primary, borderColor: colors.primary }
+    : { backgroundColor: restingColor };
   return (
-    <View style={[styles.bubble, floating, isSelected && selectedStyle]}>
+    <View style={[styles.bubble, floating, colorStyle]}>
       <Text variant="labelStrong" color={isSelected ? 'onPrimary' : 'text'} numberOfLines={1}>
         {text}
       </Text>

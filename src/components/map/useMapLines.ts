@@ -34,6 +34,7 @@ function useLineSource(id: MapLine['role'], segments: Segment[]): LineSource {
   return useMemo(
     () => ({
       id,
+      hasLineMetrics: id === 'route',
       shape: {
         type: 'FeatureCollection',
         features: segments.map(({ lineId, points }, segmentIndex) => ({
