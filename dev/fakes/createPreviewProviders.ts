@@ -3,6 +3,11 @@ import { FakeDirections } from '../../test/fakes/FakeDirections';
 import { FakePlaceSearch } from '../../test/fakes/FakePlaceSearch';
 import type { SimulatorStore } from '../simulator/simulatorStore';
 
+const EMPTY_PROVIDERS: Providers = {
+  directions: { getRoutes: async () => [] },
+  placeSearch: { searchPlaces: async () => [], findNearbyPlaces: async () => [] },
+};
+
 /** Passes each request to the real providers or to the fakes, as the simulator says. */
 export function createPreviewProviders(
   regionProviders: Providers,
@@ -13,6 +18,7 @@ export function createPreviewProviders(
   function selectProviders(): Providers {
     const { providers } = store.getState();
     if (providers === 'regions') return regionProviders;
+    if (providers === 'noResults') return EMPTY_PROVIDERS;
     const failure = providers === 'fakes' ? null : providers;
     fakes.directions.failure = failure;
     fakes.placeSearch.failure = failure;

@@ -20,7 +20,7 @@ export interface SimulatorState {
   promptAnswer: 'granted' | 'blocked';
   /** Free space of the phone with no clips on it. */
   capacityGB: number;
-  providers: 'regions' | 'fakes' | ProviderErrorCode | 'hang';
+  providers: 'regions' | 'fakes' | 'noResults' | ProviderErrorCode | 'hang';
   isCameraTaken: boolean;
   hasMapToken: boolean;
   /** Speech, notifications and saved files, newest first. */

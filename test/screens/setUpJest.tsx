@@ -12,3 +12,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 
 jest.mock('expo-video', () => jest.requireActual('./fakeExpoVideo'));
+
+// expo-router's testing library installs Reanimated's own mock, which lacks this hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
