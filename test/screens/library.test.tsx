@@ -1,12 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import {
-  createAppWithTrips,
-  getLocalTime,
-  pressControl,
-  startRecording,
-} from '../../../test/screens/footageScreens';
-import { renderApp, runAndRender } from '../../../test/screens/renderApp';
+import { createAppWithTrips, getLocalTime, pressControl, startRecording } from './footageScreens';
+import { renderApp, runAndRender } from './renderApp';
 
 const BRAKING_CLIP = { locked: true, events: [{ kind: 'hardBraking' as const, offsetS: 32 }] };
 
@@ -78,7 +73,10 @@ describe('Library', () => {
   });
 
   test('mounts only the first clips of a 12-hour trip', async () => {
-    const app = await createAppWithTrips({ clips: Array(720).fill({ sizeBytes: 1 }), getFix: null });
+    const app = await createAppWithTrips({
+      clips: Array(720).fill({ sizeBytes: 1 }),
+      getFix: null,
+    });
     await renderApp(app, '/library');
     expect(screen.getAllByLabelText(/^Clip at/).length).toBeLessThan(20);
   });

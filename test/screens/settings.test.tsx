@@ -1,13 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
-import {
-  createAppWithTrips,
-  getLocalTime,
-  pressControl,
-} from '../../../test/screens/footageScreens';
-import { renderApp, runAndRender } from '../../../test/screens/renderApp';
-import type { PermissionName, PermissionStatus } from '../../types/permissions';
-import { BYTES_PER_GB } from '../../utils/units';
+import { createAppWithTrips, getLocalTime, pressControl } from './footageScreens';
+import { renderApp, runAndRender } from './renderApp';
+import type { PermissionName, PermissionStatus } from '../../src/types/permissions';
+import { BYTES_PER_GB } from '../../src/utils/units';
 
 const TWO_GB_TRIPS = [3, 5, 7, 9].map((day) => ({
   startedAt: getLocalTime(day, 12),

@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
-import type { TripSeed } from '../../../test/fakes/seedFootage';
-import { createAppWithTrips, pressControl } from '../../../test/screens/footageScreens';
-import { renderApp, runAndRender } from '../../../test/screens/renderApp';
+import type { TripSeed } from '../fakes/seedFootage';
+import { createAppWithTrips, pressControl } from './footageScreens';
+import { renderApp, runAndRender } from './renderApp';
 
 const IMPACT_CLIP = { events: [{ kind: 'impact' as const, offsetS: 2 }] };
 

@@ -1,17 +1,16 @@
 import { screen } from 'expo-router/testing-library';
 
-import type { TestApp } from '../../../test/fakes/createTestServices';
-import { createPermissionState } from '../../../test/fakes/FakePermissionGateway';
-import type { TripSeed } from '../../../test/fakes/seedFootage';
-import {
-  createAppWithTrips,
-  pressControl,
-  startRecording,
-} from '../../../test/screens/footageScreens';
-import { renderApp, runAndRender } from '../../../test/screens/renderApp';
-import type { PermissionState } from '../../types/permissions';
+import type { TestApp } from '../fakes/createTestServices';
+import { createPermissionState } from '../fakes/FakePermissionGateway';
+import type { TripSeed } from '../fakes/seedFootage';
+import { createAppWithTrips, pressControl, startRecording } from './footageScreens';
+import { renderApp, runAndRender } from './renderApp';
+import type { PermissionState } from '../../src/types/permissions';
 
-async function openOnboarding(statuses: Partial<PermissionState> = {}, trips: Partial<TripSeed>[] = []) {
+async function openOnboarding(
+  statuses: Partial<PermissionState> = {},
+  trips: Partial<TripSeed>[] = [],
+) {
   const app = await createAppWithTrips(...trips);
   const gateway = app.adapters.permissionGateway;
   gateway.statuses = { ...createPermissionState('undetermined'), ...statuses };

@@ -2,15 +2,11 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import type { TripSeed } from '../../../test/fakes/seedFootage';
-import type { FakeVideoPlayer } from '../../../test/screens/fakeExpoVideo';
-import {
-  createAppWithTrips,
-  pressControl,
-  startRecording,
-} from '../../../test/screens/footageScreens';
-import { renderApp, runAndRender } from '../../../test/screens/renderApp';
-import { BYTES_PER_GB } from '../../utils/units';
+import type { TripSeed } from '../fakes/seedFootage';
+import type { FakeVideoPlayer } from './fakeExpoVideo';
+import { createAppWithTrips, pressControl, startRecording } from './footageScreens';
+import { renderApp, runAndRender } from './renderApp';
+import { BYTES_PER_GB } from '../../src/utils/units';
 
 const TWO_CLIPS = { clips: [{}, {}] };
 
