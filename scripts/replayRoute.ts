@@ -45,7 +45,7 @@ async function readFixes(filePath: string): Promise<LocationFix[]> {
   const result = fixesSchema.safeParse(JSON.parse(text));
   if (result.success) return result.data;
   const [{ path: fieldPath, message }] = result.error.issues;
-  throw new Error(`${filePath}: ${message} at [${fieldPath.join('].')}`);
+  throw new Error(`${filePath}: ${message} at ${fieldPath.join('.')}`);
 }
 
 runCommand(async () => {

@@ -48,7 +48,12 @@ export function createGuidanceFixture(
   const clock = new FakeClock();
   const speaker = new FakeSpeaker();
   const errors: unknown[] = [];
-  const adapters = { clock, keyValueStore, speaker, reportError: (error: unknown) => errors.push(error) };
+  const adapters = {
+    clock,
+    keyValueStore,
+    speaker,
+    reportError: (error: unknown) => errors.push(error),
+  };
   const settings = createSettingsService(adapters);
   const location = { store: createStore<LocationState>(() => ({ fix: null })) };
   const guidance = createGuidanceService({
@@ -81,5 +86,7 @@ export function createGuidanceFixture(
 
 /** The statuses in order, with each run of equal ones listed once. */
 export function listStatusChanges(states: GuidanceState[]): string[] {
-  return states.map(({ status }) => status).filter((status, index, all) => status !== all[index - 1]);
+  return states
+    .map(({ status }) => status)
+    .filter((status, index, all) => status !== all[index - 1]);
 }

@@ -80,7 +80,7 @@ export function simulateDrive(points: LatLon[], options: DriveOptions = {}): Sim
   while (fixes.length === 0 || fixes[fixes.length - 1].drivenM < lengthM) {
     const isStanding = stop !== undefined && drivenM >= stop.atM && remainingStopS > 0;
     const speedMps = typeof speed === 'number' ? speed : speed(drivenM);
- const position = walkTo(drivenM);
+    const position = walkTo(drivenM);
     const speedErrorMps = (noiseM / 20) * getGaussian();
     const headingErrorDeg = (isStanding ? 180 : headingNoiseDeg) * getGaussian();
     [eastM, northM] = [getNextErrorM(eastM), getNextErrorM(northM)];

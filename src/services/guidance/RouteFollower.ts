@@ -13,6 +13,8 @@ import { INITIAL_PROMPT_CURSOR, type Prompt, selectPrompt } from './promptSchedu
 const MAX_ESTIMATE_DURATION_S = 900;
 /** An estimate stops this far before the end: only a measured fix arrives. */
 const ESTIMATE_END_MARGIN_M = 50;
+/** A first fix this far along can be noise, so it skips no maneuver. */
+const DEPARTURE_LENGTH_M = 25;
 /** After moving back this far, the maneuvers ahead are announced again. */
 const PROMPT_RESET_DISTANCE_M = 150;
 
@@ -64,7 +66,10 @@ export class RouteFollower {
   /** Returns the prompt that is due, once. There is none away from the line. */
   takePrompt(outageS: number): Prompt | null {
     if (!this.isOnRoute || !this.progress.match?.isMatched) return null;
-    const pathM = this.estimatePathM(outageS);
+    const estimateM = this.estimatePathM(outageS);
+    const isDeparting =
+      this.promptCursor === INITIAL_PROMPT_CURSOR && estimateM < DEPARTURE_LENGTH_M;
+    const pathM = isDeparting ? 0 : estimateM;
     if (pathM < this.promptedPathM - PROMPT_RESET_DISTANCE_M) {
       this.promptCursor = INITIAL_PROMPT_CURSOR;
     }

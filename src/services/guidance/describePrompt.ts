@@ -41,7 +41,8 @@ export function describePrompt(prompt: Prompt, units: SpeedUnits): string {
     ? speech.onto(describeAction(maneuver), maneuver.name)
     : describeAction(maneuver);
   // Without its distance, "Exit the roundabout" could be taken for an earlier exit.
-  const isImmediate = stage === 'now' && maneuver.type !== 'arrive' && maneuver.type !== 'roundaboutExit';
+  const isImmediate =
+    stage === 'now' && maneuver.type !== 'arrive' && maneuver.type !== 'roundaboutExit';
   return followingManeuvers
     .filter(({ type }) => type !== 'roundaboutExit')
     .map(describeAction)

@@ -85,7 +85,8 @@ export function selectPrompt(
 
   if (maneuverIndex < cursor.maneuverIndex) return null;
   if (maneuverIndex === cursor.maneuverIndex && stageIndex <= cursor.stageIndex) return null;
-  const isNextStageSoon = !isLastStage && distanceM < stageDistancesM[stageIndex + 1] * MIN_STAGE_SEPARATION_RATIO;
+  const isNextStageSoon =
+    !isLastStage && distanceM < stageDistancesM[stageIndex + 1] * MIN_STAGE_SEPARATION_RATIO;
   // The first prompt never waits: it tells the driver that guidance has begun.
   if (isNextStageSoon && cursor !== INITIAL_PROMPT_CURSOR) return null;
   const isTooLate = maneuver.type === 'arrive' || distanceM < scaleDistanceM(MIN_REPEAT, speedMps);

@@ -26,14 +26,15 @@ export function extendDeviation(
 ): Deviation {
   const fix = fixes[fixes.length - 1];
   if (!deviation) return { startedAtMs: fix.timestampMs, durationMs: 0 };
-  const { isStanding } = estimateMotion(fixes);
+  const startedAtMs = Math.min(deviation.startedAtMs, fix.timestampMs);
+  // Without a measured speed, telling driving from parking takes the fixes of several seconds.
+  const motion = estimateMotion(fixes.filter(({ timestampMs }) => timestampMs >= startedAtMs));
+  const canDeriveSpeed = fix.timestampMs - startedAtMs >= OFF_ROUTE_DURATION_MS;
+  const isStanding = motion.isStanding || (canDeriveSpeed && motion.speedMps === 0);
   const durationMs = Math.max(0, deviation.durationMs + (isStanding ? -elapsedMs : elapsedMs));
-  return { startedAtMs: Math.min(deviation.startedAtMs, fix.timestampMs), durationMs };
+  return { startedAtMs, durationMs };
 }
 
-export function isDeviationConfirmed(deviation: Deviation | null, fixes: LocationFix[]): boolean {
-  if (!deviation || deviation.durationMs < OFF_ROUTE_DURATION_MS) return false;
-  // Without a measured speed, only travel since leaving the route tells driving from parking.
-  const deviatingFixes = fixes.filter(({ timestampMs }) => timestampMs >= deviation.startedAtMs);
-  return estimateMotion(deviatingFixes).speedMps > 0;
+export function isDeviationConfirmed(deviation: Deviation | null): boolean {
+  return deviation !== null && deviation.durationMs >= OFF_ROUTE_DURATION_MS;
 }

@@ -64,7 +64,7 @@ export function estimateMotion(fixes: LocationFix[]): Motion {
   const isStanding = fix.speedMps !== null && speedMps < MIN_MOVING_SPEED_MPS;
   return {
     speedMps: isStanding ? 0 : speedMps,
- isStanding,
+    isStanding,
     headingDeg: isStanding ? null : (measuredHeadingDeg ?? derived?.headingDeg ?? null),
     isHeadingMeasured: measuredHeadingDeg !== null,
   };

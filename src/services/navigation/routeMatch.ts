@@ -23,6 +23,7 @@ const START_RADIUS_M = 200;
 const END_ZONE_M = 50;
 /** Until the driver has advanced this far, travel against a track reverses it. */
 const DIRECTION_CONFIRMATION_M = 200;
+const MAX_UNMATCHED_M = 250;
 const MAX_SHORT_SKIP_M = 200;
 /** Travel along another pass that it takes to move there. */
 const SUPPORT_M = { shortSkip: 15, withoutCurrentPass: 40, againstCurrentPass: 90 };
@@ -132,6 +133,15 @@ function listCandidates(
 
 export function isDirectionConfirmed(match: RouteMatch): boolean {
   return match.advancedM >= DIRECTION_CONFIRMATION_M;
+}
+
+/** Near the line but along no pass of it, as when riding another part of it the wrong way. */
+export function isFollowingNoPass({ unmatchedM, candidates }: RouteMatch, motion: Motion): boolean {
+  if (unmatchedM <= MAX_UNMATCHED_M || candidates.length === 0 || motion.headingDeg === null)
+    return false;
+  return candidates.every(
+    (candidate) => candidate.supportM === 0 && getAlignment(candidate, motion) < 0.5,
+  );
 }
 
 function getRequiredSupportM(match: RouteMatch, candidate: Candidate, isNear: boolean): number {

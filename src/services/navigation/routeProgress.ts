@@ -15,6 +15,7 @@ import { isRoundTrip, type RouteLine } from './routeLine';
 import {
   createMatch,
   getMaxJoinPathM,
+  isFollowingNoPass,
   isDirectionConfirmed,
   joinLine,
   MAX_BACKTRACK_M,
@@ -34,8 +35,6 @@ const START_TOLERANCE_M = 35;
 const START_LENGTH_M = 100;
 /** Progress holds while the match falls back by less than this, which is noise. */
 const MAX_HELD_BACKTRACK_M = 25;
-/** Travel near the line, but along no pass of it, after which the driver is off the route. */
-const MAX_UNMATCHED_M = 250;
 
 export interface FollowOptions {
   /** A track is an imported route: it is off route until joined, and can be ridden in reverse. */
@@ -100,7 +99,10 @@ function findFirstMatch(
   if (options.kind === 'directions' || pathM > 0) return joinLine(projections, motion, pathM);
   const isLedToStart = options.joinAt === 'start';
   const isAtStart = getDistanceM(position, line.vertices[0]) <= START_TOLERANCE_M;
-  const maxPathM = Math.min( getMaxJoinPathM(line, position), isLedToStart || isAtStart ? START_LENGTH_M : Infinity, );
+  const maxPathM = Math.min(
+    getMaxJoinPathM(line, position),
+    isLedToStart || isAtStart ? START_LENGTH_M : Infinity,
+  );
   const match = joinLine(
     projections.filter((projection) => projection.pathM <= maxPathM),
     motion,
@@ -145,12 +147,10 @@ function applyMatch(progress: RouteProgress, match: RouteMatch): RouteProgress {
 function isOffRoute(progress: RouteProgress, match: RouteMatch | null): boolean {
   if (progress.status === 'offRoute') return true;
   if (!match && progress.options.kind === 'track') return true;
-  const isLost =
-    match !== null &&
-    match.unmatchedM > MAX_UNMATCHED_M &&
-    !progress.deviation &&
-    match.candidates.every(({ supportM }) => supportM === 0);
-  return isLost || isDeviationConfirmed(progress.deviation, progress.fixes);
+  return (
+    isDeviationConfirmed(progress.deviation) ||
+    (match !== null && isFollowingNoPass(match, progress.motion))
+  );
 }
 
 /**
