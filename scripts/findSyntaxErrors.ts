@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { type NativeLanguage, PROJECT_DIRECTORY } from './nativeSources';
 
 // The parser marks unexpected text as ERROR, and inserts a node without text for a missing token.
-const ERROR_NODE = { any: [{ kind: 'ERROR' }, { regex: '^$' }], pattern: '$NODE' };
+const ERROR_NODE = { any: [{ kind: 'ERROR' }, { regex: '^$' }], pattern: '$$NODE' };
 const ERROR_RULE = {
   any: [
     { kind: 'source_file', has: { stopBy: 'end', ...ERROR_NODE } },
