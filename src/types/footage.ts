@@ -56,7 +56,7 @@ export interface TripEvent {
   clipId: string | null;
   /** Position of the moment in that clip. */
   offsetS: number;
-  /** False when the event was only marked, because locked clips held half the limit. */
+  /** False when the event was only marked, because locked clips left too little room. */
   didLock: boolean;
 }
 

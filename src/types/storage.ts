@@ -36,7 +36,7 @@ export interface StorageService {
   previewPruning(limitGB: StorageLimitGB): PruningPreview | null;
   /** Whether the phone can hold the current limit and still keep 1 GB free. */
   getDeviceFit(): DeviceFit;
-  /** Recording time that `limitGB` holds at the chosen resolution and frame rate. */
+  /** Recording time that `limitGB` holds in the format that the default camera records. */
   estimateCapacityS(limitGB: StorageLimitGB): number;
   /** Stores the limit and prunes down to it. */
   setStorageLimit(limitGB: StorageLimitGB): Promise<void>;

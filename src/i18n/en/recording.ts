@@ -19,7 +19,7 @@ export const recording = {
     hardBrakingLocked: { title: 'Hard braking, clip locked', detail: LOCK_DETAIL },
     eventMarkedOnly: {
       title: 'Event marked, clip not locked',
-      detail: 'Locked clips fill half your storage limit. Tap Lock to keep this one.',
+      detail: 'Locked clips take up too much of your storage limit. Tap Lock to keep this one.',
     },
     lockFailed: {
       title: "Couldn't lock the clip",

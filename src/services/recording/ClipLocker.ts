@@ -1,7 +1,8 @@
 import type { Adapters } from '../../types/adapters';
 import type { TripEvent } from '../../types/footage';
 import type { RecordingNoticeKind } from '../../types/recording';
-import type { ClipStorage } from '../storage/ClipStorage';
+import type { ClipRow } from '../storage/ClipRepository';
+import { type ClipStorage, estimateClipBytes } from '../storage/ClipStorage';
 import type { LiveClip } from './LiveClip';
 import { canLockAutomatically, LOCK_AFTER_MS, selectClipsToLock } from './lockRules';
 
@@ -57,23 +58,47 @@ export class ClipLocker {
     return this.dependencies.clock.getMonotonicMs() < this.windowEndMs;
   }
 
-  /** Marks an event at the current time and returns the notice that describes the outcome. */
-  markEvent(kind: TripEvent['kind']): RecordingNoticeKind {
+  /** Returns the notice that describes the outcome. */
+  lockManually(): RecordingNoticeKind {
+    return this.markEvent('manualLock', () => true);
+  }
+
+  /** Marks a detected event, locks it if there is room, and returns the matching notice. */
+  markIncident(kind: TripEvent['kind'], liveClip: LiveClip): RecordingNoticeKind {
+    return this.markEvent(kind, (rows) => this.hasRoomToLock(rows, liveClip));
+  }
+
+  private markEvent(
+    kind: TripEvent['kind'],
+    shouldLock: (rows: ClipRow[]) => boolean,
+  ): RecordingNoticeKind {
     const { clipStorage, clock, reportError } = this.dependencies;
-    const didLock = kind === 'manualLock' || canLockAutomatically(clipStorage.store.getState());
     const nowMs = clock.getMonotonicMs();
-    if (didLock) this.windowEndMs = nowMs + LOCK_AFTER_MS;
     try {
-      const clips = selectClipsToLock(this.recentClips, nowMs).filter((clip) =>
-        clipStorage.clips.getClip(clip.id),
-      );
-      if (clips.length === 0) return 'lockFailed';
-      this.storeEvent(clips, { kind, didLock });
+      const spans = selectClipsToLock(this.recentClips, nowMs);
+      const rows = spans.flatMap((span) => clipStorage.clips.getClip(span.id) ?? []);
+      const didLock = shouldLock(rows);
+      if (didLock) this.windowEndMs = nowMs + LOCK_AFTER_MS;
+      if (rows.length === 0) return 'lockFailed';
+      const storedSpans = spans.filter((span) => rows.some((row) => row.id === span.id));
+      this.storeEvent(storedSpans, { kind, didLock });
       return didLock ? LOCKED_NOTICES[kind] : 'eventMarkedOnly';
     } catch (error) {
       reportError(error);
       return 'lockFailed';
     }
+  }
+
+  private hasRoomToLock(rows: ClipRow[], liveClip: LiveClip): boolean {
+    const { store, transactions } = this.dependencies.clipStorage;
+    const clipBytes = estimateClipBytes(liveClip);
+    const earlierBytes = rows
+      .filter((row) => row.state === 'saved' && !row.locked)
+      .reduce((sum, row) => sum + row.sizeBytes, 0);
+    const reachesNextClip = (liveClip.plannedDurationS - liveClip.durationS) * 1000 < LOCK_AFTER_MS;
+    const windowBytes = earlierBytes + (reachesNextClip ? 2 : 1) * clipBytes;
+    const projectedLockedBytes = transactions.totals.lockedBytes + windowBytes;
+    return canLockAutomatically({ ...store.getState(), projectedLockedBytes, clipBytes });
   }
 
   private storeEvent(clips: ClipSpan[], event: Pick<TripEvent, 'kind' | 'didLock'>): void {

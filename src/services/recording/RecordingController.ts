@@ -53,7 +53,7 @@ export class RecordingController {
   }
 
   lockRecentFootage(): void {
-    this.context.alerts.showNotice(this.context.locker.markEvent('manualLock'));
+    this.context.alerts.showNotice(this.context.locker.lockManually());
   }
 
   private handleRecorderEvent(event: RecorderEvent): void {

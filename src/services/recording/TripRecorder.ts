@@ -1,7 +1,5 @@
 import type { StopReason } from '../../types/footage';
 import type { RecordingStatus, TripLabel } from '../../types/recording';
-import type { ClipFormat } from './clipFormat';
-import { TimeoutError } from './DriveTimers';
 import { IncidentMonitor } from './IncidentMonitor';
 import { type Interruption, InterruptionTracker } from './InterruptionTracker';
 import { LiveClip } from './LiveClip';
@@ -31,9 +29,9 @@ export class TripRecorder {
     this.id = context.createId();
     this.log = new TripLog(context, this.id);
     this.interruptions = new InterruptionTracker(context, onChange);
-    this.incidents = new IncidentMonitor(context, (kind) =>
-      context.alerts.showNotice(context.locker.markEvent(kind)),
-    );
+    this.incidents = new IncidentMonitor(context, (kind) => {
+      if (this.clip) context.alerts.showNotice(context.locker.markIncident(kind, this.clip));
+    });
   }
 
   get status(): RecordingStatus {
@@ -96,7 +94,7 @@ export class TripRecorder {
       this.context.reportError(error);
       // When only the database failed, the current clip runs on until a later attempt succeeds.
       const isStillRecording = this.context.writer.liveClip === this.clip;
-      if (!isStillRecording) this.interruptions.reportInterruption('unknown');
+      if (!isStillRecording) this.interruptions.reportInterruption(null);
       return false;
     }
   }
@@ -151,22 +149,9 @@ export class TripRecorder {
   }
 
   private async openClip(): Promise<void> {
-    const format = this.context.conditions.selectFormat();
+    const { conditions, createId, overlay, storageStop, writer } = this.context;
+    const format = conditions.selectFormat();
     if (!format) throw new Error('The recorder reports no camera');
-    try {
-      await this.openClipWithFormat(format);
-    } catch (error) {
-      const canRetry =
-        !(error instanceof TimeoutError) && this.context.recorder.canStartRecording();
-      if (!format.isAudioEnabled || !canRetry) throw error;
-      // A call may hold the microphone, and video matters more than sound.
-      this.context.reportError(error);
-      await this.openClipWithFormat({ ...format, isAudioEnabled: false });
-    }
-  }
-
-  private async openClipWithFormat(format: ClipFormat): Promise<void> {
-    const { createId, overlay, storageStop, writer } = this.context;
     // A camera switch or rotation neither hastens nor postpones a stop for full storage.
     const plannedDurationS =
       this.clip && storageStop.isPending

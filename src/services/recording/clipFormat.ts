@@ -1,6 +1,12 @@
 import type { DeviceOrientation, RecorderCapabilities } from '../../types/recorder';
-import { type Camera, CAMERAS, type Resolution, RESOLUTIONS } from '../../types/settings';
-import type { Settings, SpeedUnits } from '../../types/settings';
+import {
+  type Camera,
+  CAMERAS,
+  type Resolution,
+  RESOLUTIONS,
+  type Settings,
+  type SpeedUnits,
+} from '../../types/settings';
 import { getBytesPerSecond } from '../storage/videoSizes';
 import { limitFrameRate, type Throttle } from './thermalRules';
 
@@ -74,6 +80,21 @@ export function selectClipFormat(request: FormatRequest): ClipFormat | null {
     // For the unthrottled rate, because that can return within the clip.
     bytesPerSecond: getBytesPerSecond(resolution, fpsChosen),
   };
+}
+
+/** What the default camera records at these settings while the phone is not throttled. */
+export function selectDefaultFormat(
+  settings: Settings,
+  capabilities: RecorderCapabilities,
+): ClipFormat | null {
+  return selectClipFormat({
+    settings,
+    capabilities,
+    camera: settings.defaultCamera,
+    throttle: 'none',
+    orientation: 'portrait',
+    isAudioEnabled: false,
+  });
 }
 
 export function getExpectedBytes(format: ClipFormat): number {

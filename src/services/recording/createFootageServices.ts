@@ -20,9 +20,10 @@ export interface FootageServices {
 /** The three services share one `ClipStorage`, so that each knows which clips the others use. */
 export function createFootageServices(dependencies: Dependencies): FootageServices {
   const shared = { ...dependencies, clipStorage: new ClipStorage(dependencies) };
+  const recording = createRecordingService(shared);
   return {
-    recording: createRecordingService(shared),
-    storage: createStorageService(shared),
+    recording,
+    storage: createStorageService({ ...shared, recording }),
     library: createLibraryService(shared),
   };
 }

@@ -1,5 +1,3 @@
-import type { StorageState } from '../../types/storage';
-
 export const LOCK_BEFORE_MS = 30_000;
 export const LOCK_AFTER_MS = 15_000;
 
@@ -11,7 +9,19 @@ export function selectClipsToLock<Span extends { endMs: number | null }>(
   return clips.filter(({ endMs }) => endMs === null || nowMs - endMs < LOCK_BEFORE_MS);
 }
 
-/** Detected events stop locking at half the limit, so that false alarms cannot fill the storage. */
-export function canLockAutomatically({ lockedBytes, limitBytes }: StorageState): boolean {
-  return lockedBytes < limitBytes / 2;
+interface LockBudget {
+  limitBytes: number;
+  lockedBytes: number;
+  /** What will be locked once the window has closed, if this event locks. */
+  projectedLockedBytes: number;
+  clipBytes: number;
+}
+
+/**
+ * A false alarm must never stop recording. So a detected event locks only below half the limit,
+ * and only if a clip still fits afterwards, which matters for large clips under a small limit.
+ */
+export function canLockAutomatically(budget: LockBudget): boolean {
+  const { limitBytes, lockedBytes, projectedLockedBytes, clipBytes } = budget;
+  return lockedBytes < limitBytes / 2 && projectedLockedBytes + clipBytes <= limitBytes;
 }

@@ -1,15 +1,22 @@
+import type { RecordingService } from '../../types/recording';
 import type { SettingsService } from '../../types/settings';
 import type { StorageService } from '../../types/storage';
 import { BYTES_PER_GB } from '../../utils/units';
+import { selectDefaultFormat } from '../recording/clipFormat';
 import type { ClipStorage } from './ClipStorage';
 import { getBytesPerSecond } from './videoSizes';
 
 interface Dependencies {
   clipStorage: ClipStorage;
+  recording: RecordingService;
   settings: SettingsService;
 }
 
-export function createStorageService({ clipStorage, settings }: Dependencies): StorageService {
+export function createStorageService({
+  clipStorage,
+  recording,
+  settings,
+}: Dependencies): StorageService {
   return {
     store: clipStorage.store,
     previewPruning(limitGB) {
@@ -26,8 +33,11 @@ export function createStorageService({ clipStorage, settings }: Dependencies): S
     },
     getDeviceFit: () => clipStorage.getDeviceFit(),
     estimateCapacityS(limitGB) {
-      const { resolution, fps } = settings.store.getState();
-      return (limitGB * BYTES_PER_GB) / getBytesPerSecond(resolution, fps);
+      const chosen = settings.store.getState();
+      const format = selectDefaultFormat(chosen, recording.store.getState().capabilities);
+      const bytesPerSecond =
+        format?.bytesPerSecond ?? getBytesPerSecond(chosen.resolution, chosen.fps);
+      return (limitGB * BYTES_PER_GB) / bytesPerSecond;
     },
     async setStorageLimit(storageLimitGB) {
       await settings.updateSettings({ storageLimitGB });

@@ -146,6 +146,24 @@ describe('incident detection', () => {
     expect(app.accelerometer.listenerCount).toBe(0);
   });
 
+  it.each([
+    [100, true],
+    [295, false],
+  ])(
+    'never stops recording when two 2 GB clips would fill the limit (at %i s)',
+    async (eventS, didLock) => {
+      const app = await launchRecordingApp({ resolution: '4K', fps: 60, clipLengthMin: 5 });
+      await app.advanceSeconds(eventS);
+      app.emitFix();
+
+      emitCollision(app);
+      await app.advanceSeconds(700);
+
+      expect(listEvents(app)).toMatchObject([{ didLock }]);
+      expect(app.state).toMatchObject({ status: 'recording', isStorageStopPending: false });
+    },
+  );
+
   describe('while locked clips hold half the limit', () => {
     async function launchHalfLockedApp() {
       const app = await launchApp();

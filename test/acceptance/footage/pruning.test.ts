@@ -177,6 +177,12 @@ describe('the storage limit', () => {
     expect(app.storage.estimateCapacityS(60) / 60).toBeCloseTo(1536);
   });
 
+  it('estimates from the format that the default camera really records', async () => {
+    const app = await launchApp({ resolution: '4K', fps: 60, defaultCamera: 'front' });
+
+    expect(app.storage.estimateCapacityS(60) / 60).toBeCloseTo(1024);
+  });
+
   it('offers the largest limit that fits before a drive on a smaller device', async () => {
     const app = await launchApp({ storageLimitGB: 40 });
     await app.seedClips(FIVE_CLIPS);

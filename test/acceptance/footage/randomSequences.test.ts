@@ -1,5 +1,5 @@
 // FOOTAGE_SEQUENCE_COUNT and FOOTAGE_SEED select a longer or different run.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { BYTES_PER_MB } from '../../../src/utils/units';
