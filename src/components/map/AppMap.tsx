@@ -20,7 +20,7 @@ export function AppMap(content: MapContent): ReactElement {
     if (width > 0 && height > 0 && !isUnchanged) setViewSize({ width, height });
   }
 
-  const fallback = <MapUnavailable viewSize={viewSize} />;
+  const fallback = <MapUnavailable viewSize={viewSize} inset={content.attributionInset} />;
   return (
     <View testID="app-map" style={[StyleSheet.absoluteFill, styles.map]} onLayout={updateViewSize}>
       <MapErrorBoundary fallback={fallback}>

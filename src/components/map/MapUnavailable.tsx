@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../contexts/ThemeContext';
 import { strings } from '../../i18n';
 import { spacing } from '../../theme';
+import type { MapPadding } from '../../types/map';
 import { IconTile, Text } from '../ui';
 import type { ViewSize } from './cameraMove';
 
@@ -15,13 +16,24 @@ const ROAD_PATTERN =
   'M60-10C40 90 90 150 60 230S30 350 70 410M340-10C360 80 310 140 345 220S370 340 330 410' +
   'M170-10 200 60M220 330 200 410M-10 200 60 230M345 220 410 190';
 
-export function MapUnavailable({ viewSize }: { viewSize: ViewSize | null }): ReactElement {
+interface MapUnavailableProps {
+  viewSize: ViewSize | null;
+  /** The edges that sheets and panels cover. */
+  inset?: Partial<MapPadding>;
+}
+
+export function MapUnavailable({ viewSize, inset }: MapUnavailableProps): ReactElement {
   const { colors } = useTheme();
   const isCompact =
     viewSize !== null &&
     (viewSize.width < MIN_FULL_SIZE.width || viewSize.height < MIN_FULL_SIZE.height);
   return (
-    <View style={[styles.container, { backgroundColor: colors.surface }]}>
+    <View
+      style={[
+        styles.container,
+        { backgroundColor: colors.surface, paddingBottom: inset?.bottom, paddingLeft: inset?.left },
+      ]}
+    >
       <View style={StyleSheet.absoluteFill} aria-hidden>
         <Svg width="100%" height="100%" viewBox="0 0 400 400" preserveAspectRatio="xMidYMid slice">
           <Path d={ROAD_PATTERN} fill="none" stroke={colors.outline} strokeWidth={3} />
@@ -46,7 +58,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.sm,
   },
   message: { maxWidth: 220 },
 });
