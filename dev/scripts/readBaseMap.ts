@@ -3,7 +3,8 @@ import type { Feature, LineString, Point, Polygon, Position } from 'geojson';
 import { NodeCollector } from '../../scripts/regionBuilder/NodeCollector';
 import type { OsmRelation, OsmTags, ReadOsmElements } from '../../scripts/regionBuilder/osm';
 import type { NodeTable } from '../../scripts/regionBuilder/roads/NodeTable';
-import { toCoordinate } from '../../src/components/map/mercator';
+import { toCoordinate, toLatLon } from '../../src/components/map/mercator';
+import type { LatLon } from '../../src/types/geo';
 import { createPolygons, joinRings } from './rings';
 
 /** `tags` lists the `key=value` pairs that select a layer; `*` matches any value. */
@@ -42,6 +43,14 @@ export type LayerName = keyof typeof BASE_MAP_LAYERS;
 
 export interface BaseMapFeature extends Feature<Point | LineString | Polygon> {
   layer: LayerName;
+}
+
+/** For a polygon, the positions of its outer ring. */
+export function getFeaturePositions({ geometry }: BaseMapFeature): LatLon[] {
+  if (geometry.type === 'Point') return [toLatLon(geometry.coordinates)];
+  return (geometry.type === 'Polygon' ? geometry.coordinates[0] : geometry.coordinates).map(
+    toLatLon,
+  );
 }
 
 const LAYERS_BY_TAG = new Map(

@@ -7,13 +7,18 @@ import { getRegionName } from '../../scripts/regionBuilder/buildRegionFile';
 import type { ReadOsmElements, ReportProgress } from '../../scripts/regionBuilder/osm';
 import { findMinimum } from '../../scripts/regionBuilder/places/createSpatialIndex';
 import { readExtract } from '../../scripts/regionBuilder/readExtract';
-import { toCoordinate, toLatLon } from '../../src/components/map/mercator';
+import { toCoordinate } from '../../src/components/map/mercator';
 import { REGION_FILE_EXTENSION } from '../../src/services/regions/regionFormat';
 import type { LatLon } from '../../src/types/geo';
 import { getBounds, getDistanceM } from '../../src/utils/geo';
 import { PREVIEW_MANIFEST_URL, type PreviewManifest, type PreviewRegion } from '../previewManifest';
 import { createSampleRegion } from '../sampleRegion/createSampleRegion';
-import { type BaseMapFeature, type LayerName, readBaseMap } from './readBaseMap';
+import {
+  type BaseMapFeature,
+  getFeaturePositions,
+  type LayerName,
+  readBaseMap,
+} from './readBaseMap';
 import { isInsideRing } from './rings';
 import { createSampleRouteFiles } from './sampleRouteFiles';
 import { writeBaseMapTiles } from './writeBaseMapTiles';
@@ -35,13 +40,7 @@ function writePublicFile(url: string, content: string | Uint8Array): string {
 }
 
 function listPositions(features: BaseMapFeature[], layers: LayerName[]): LatLon[] {
-  return features
-    .filter(({ layer }) => layers.includes(layer))
-    .flatMap(({ geometry }) => {
-      if (geometry.type === 'Point') return [geometry.coordinates];
-      return geometry.type === 'Polygon' ? geometry.coordinates[0] : geometry.coordinates;
-    })
-    .map(toLatLon);
+  return features.filter(({ layer }) => layers.includes(layer)).flatMap(getFeaturePositions);
 }
 
 /** The road position nearest to the largest settlement. */

@@ -50,7 +50,10 @@ export interface MapMarker extends LatLon {
   content: ReactElement;
 }
 
-/** What `AppMap` asks a map library to draw. An object is replaced only when it changes. */
+/**
+ * What `AppMap` asks a map library to draw. A source, a layer or a camera move is replaced only
+ * when it changes.
+ */
 export interface MapViewProps {
   isDark: boolean;
   /** Null until there is something to show. */

@@ -66,9 +66,12 @@ export function useMapLines(
     [routeSegments],
   );
   const staticLayers = useMemo(() => createStaticLayers(colors), [colors]);
-  const routeLayers = useMemo(
-    () => createRouteLayers(colors, getLineProgress(measures, travelledFraction)),
-    [colors, measures, travelledFraction],
+  const layers = useMemo(
+    () => [
+      ...staticLayers,
+      ...createRouteLayers(colors, getLineProgress(measures, travelledFraction)),
+    ],
+    [staticLayers, colors, measures, travelledFraction],
   );
-  return { sources, layers: [...staticLayers, ...routeLayers] };
+  return { sources, layers };
 }
