@@ -5,11 +5,10 @@ import type { ClipOptions, ClipProbe } from '../../src/types/recorder';
 import type { Camera } from '../../src/types/settings';
 import { FakeRecorder } from '../../test/fakes/FakeRecorder';
 import { drawOverlay } from '../scene/drawOverlay';
-import { createSceneCanvas, type DrawScene } from '../scene/sceneCanvas';
+import { createSceneCanvas, type DrawScene, FRAME_INTERVAL_MS } from '../scene/sceneCanvas';
 import type { PreviewFileStore } from './PreviewFileStore';
 import { VideoWriter } from './VideoWriter';
 
-const FRAME_INTERVAL_MS = 66;
 const PARTIAL_SAVE_INTERVAL_MS = 4000;
 const THUMBNAIL_WIDTH_PX = 384;
 

@@ -1,8 +1,6 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 
-import { SCENE_HEIGHT, SCENE_WIDTH } from './sceneCanvas';
-
-const FRAME_INTERVAL_MS = 40;
+import { FRAME_INTERVAL_MS, SCENE_HEIGHT, SCENE_WIDTH } from './sceneCanvas';
 
 /** A live canvas that fills its parent, as a camera preview does. */
 export function SceneView({

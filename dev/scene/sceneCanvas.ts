@@ -3,6 +3,8 @@ import type { Camera } from '../../src/types/settings';
 export const SCENE_WIDTH = 864;
 export const SCENE_HEIGHT = 486;
 
+export const FRAME_INTERVAL_MS = matchMedia('(prefers-reduced-motion: reduce)').matches ? 500 : 50;
+
 /** What the camera sees depends on these. */
 export interface SceneState {
   odometerM: number;

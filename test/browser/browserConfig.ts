@@ -26,6 +26,8 @@ export const browserConfig: PlaywrightTestConfig = {
     locale: 'en-GB',
     timezoneId: 'UTC',
     colorScheme: 'dark',
+    // Without a GPU, a gliding map and a moving scene would take most of the processor.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     launchOptions: {
       executablePath: findChromium(),

@@ -8,8 +8,15 @@ export const PHONE_SIZE = { width: 393, height: 852 };
 export const LANDSCAPE_SIZE = { width: 852, height: 393 };
 
 /** Messages of the browser's software renderer and of libraries, which the app cannot change. */
-const FOREIGN_WARNINGS =
-  /GL Driver Message|GPU stall|style props are deprecated|props\.pointerEvents is deprecated/;
+const FOREIGN_WARNINGS = [
+  'GL Driver Message',
+  'style props are deprecated',
+  'props.pointerEvents is deprecated',
+  '[Reanimated] Reduced motion setting is enabled',
+  // @gorhom/bottom-sheet, on the web only, whenever its scroll view mounts or unmounts.
+  'could not find scrollable ref!',
+  "Couldn't find the scrollable node handle id!",
+];
 
 /** Like Playwright's `test`, but fails when the console shows an error or warning. */
 export const test = baseTest.extend({
@@ -18,7 +25,8 @@ export const test = baseTest.extend({
     page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
     page.on('console', (message) => {
       const isProblem = message.type() === 'error' || message.type() === 'warning';
-      if (isProblem && !FOREIGN_WARNINGS.test(message.text())) problems.push(message.text());
+      const isForeign = FOREIGN_WARNINGS.some((warning) => message.text().includes(warning));
+      if (isProblem && !isForeign) problems.push(message.text().slice(0, 400));
     });
     await runTest(page);
     expect(problems).toEqual([]);
