@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { RegionInstructions } from '../src/components/regions/RegionInstructions';
 import { RegionList } from '../src/components/regions/RegionList';
 import { RegionRemovalDialog } from '../src/components/regions/RegionRemovalDialog';
-import { Button, Dialog, Screen, StackHeader, Text } from '../src/components/ui';
+import { Button, Dialog, Screen, StackHeader } from '../src/components/ui';
 import { useRegions } from '../src/hooks/useRegions';
 import { strings } from '../src/i18n';
 import { spacing } from '../src/theme';
@@ -37,9 +37,6 @@ export default function RegionsScreen(): ReactElement {
           onPress={importRegion}
         />
         <RegionInstructions />
-        <Text variant="caption" color="textSubtle" isCentered>
-          {strings.regions.credit}
-        </Text>
       </ScrollView>
       {dialog?.kind === 'refusal' && (
         <Dialog

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import type { StoredRegion } from '../../hooks/useRegions';
 import { strings } from '../../i18n';
 import { spacing } from '../../theme';
@@ -17,7 +18,10 @@ interface RegionListProps {
 
 export function RegionList({ regions, currentRegionId, onRemove }: RegionListProps): ReactElement {
   const formatter = useFormatter();
-  if (regions.length === 0) return <EmptyState icon="map" {...strings.regions.empty} />;
+  const isLandscape = useIsLandscape();
+  if (regions.length === 0) {
+    return <EmptyState icon="map" isCompact={isLandscape} {...strings.regions.empty} />;
+  }
 
   const totalBytes = regions.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
   const totalSize = joinQuantity(formatter.formatSize(totalBytes));
@@ -35,6 +39,9 @@ export function RegionList({ regions, currentRegionId, onRemove }: RegionListPro
           onRemove={() => onRemove(region)}
         />
       ))}
+      <Text variant="caption" color="textSubtle">
+        {strings.regions.credit}
+      </Text>
     </View>
   );
 }

@@ -3,10 +3,10 @@ export const regions = {
   introduction: 'Search and directions work inside these areas, with or without a connection.',
   onThisPhone: (size: string): string => `On this phone · ${size}`,
   dataDate: (date: string): string => `Data from ${date}`,
-  unknownDataDate: 'Data date unknown',
+  unknownDataDate: 'Date unknown',
   currentRegion: 'You are here',
   bundled: 'Included in the app',
-  credit: 'Map data © OpenStreetMap contributors, available under the Open Database Licence.',
+  credit: 'Map data © OpenStreetMap contributors (ODbL)',
   import: 'Import a region',
   importing: 'Importing…',
   imported: (name: string): string => `${name} added`,
@@ -55,7 +55,8 @@ export const regions = {
     },
     extract: {
       title: 'This map needs building first',
-      detail: 'This is an OpenStreetMap download. Build it into a region on a computer first.',
+      detail:
+        'This is an OpenStreetMap download. Build it into a region on a computer, then import that.',
     },
     damaged: {
       title: 'This region is damaged',
