@@ -18,9 +18,12 @@ const ACCESS_ORDER: Access[] = ['public', 'destination', 'private', 'none'];
 /** Barriers that a car passes unless an access tag says otherwise. Every other barrier blocks. */
 const PASSABLE_BARRIERS = new Set([
   'no',
+  'arch',
   'border_control',
   'bump_gate',
   'cattle_grid',
+  'checkpoint',
+  'coupure',
   'entrance',
   'gate',
   'height_restrictor',

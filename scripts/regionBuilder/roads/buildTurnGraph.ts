@@ -11,9 +11,9 @@ import { RestrictionAutomaton } from './RestrictionAutomaton';
 
 /** The turns of vertex `v` are at `turnOffsets[v]` up to `turnOffsets[v + 1]` in the turn arrays. */
 export interface TurnGraph {
-  /** By vertex. Vertices from `edgeCount` on repeat the via edges of restrictions. */
+  /** By vertex. Vertices from `originalEdgeCount` on repeat the via edges of restrictions. */
   edges: Edge[];
-  edgeCount: number;
+  originalEdgeCount: number;
   turnOffsets: Int32Array;
   turnTargets: Int32Array;
   turnCodes: Int32Array;
@@ -76,7 +76,7 @@ export function buildTurnGraph(data: RoadData, drivingSide: 'left' | 'right'): T
   });
   return {
     edges: vertexEdges,
-    edgeCount: edges.length,
+    originalEdgeCount: edges.length,
     turnOffsets,
     turnTargets: turnTargets.toArray(),
     turnCodes: turnCodes.toArray(),

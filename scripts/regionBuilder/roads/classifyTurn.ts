@@ -1,4 +1,5 @@
 import { getTurnModifier, type Instruction } from '../../../src/services/directions/turnCode';
+import { getTurnAngleDeg } from '../../../src/utils/geo';
 import { type Edge, isReverseEdge } from './buildEdges';
 import { getClassRank, getExitAngleDeg, isHighway, isMinorEdge, type Junction } from './junction';
 
@@ -32,7 +33,10 @@ function isPreferredExit(from: Edge, to: Edge, rival: Edge): boolean {
     getClassRank(rival) > Math.max(getClassRank(from), getClassRank(to)) ||
     (rival.road.attributes.isLink && !to.road.attributes.isLink);
 
-  if (isRivalLesser) return deviationDeg < AHEAD_ANGLE_DEG || (keepsRoad && !rivalKeepsRoad);
+  if (isRivalLesser) {
+    const isBend = deviationDeg < BEND_ANGLE_DEG || getDeviationDeg(from, rival) > AHEAD_ANGLE_DEG;
+    return deviationDeg < AHEAD_ANGLE_DEG || (keepsRoad && !rivalKeepsRoad && isBend);
+  }
   if (keepsRoad && !rivalKeepsRoad) {
     return deviationDeg < BEND_ANGLE_DEG && marginDeg > (isHighway(rival) ? 10 : -10);
   }
@@ -70,7 +74,9 @@ function classifyForcedTurn({ from, otherEdges, drivingSide }: Junction, to: Edg
   );
   if (!joinedEdge) return NO_INSTRUCTION;
   if (from.road.attributes.isLink && isHighway(to)) {
-    const sideDeg = getExitAngleDeg(from, joinedEdge) || (drivingSide === 'left' ? -1 : 1);
+    const sideDeg =
+      getTurnAngleDeg(from.endBearingDeg, joinedEdge.endBearingDeg) ||
+      (drivingSide === 'left' ? -1 : 1);
     // A ramp that points left of the highway's direction comes from its right, and merges left.
     return { kind: 'merge', modifier: sideDeg > 0 ? 'slightLeft' : 'slightRight' };
   }
@@ -87,7 +93,7 @@ function classifyChoice(from: Edge, to: Edge, rivals: Edge[]): Instruction {
       return { kind: 'onRamp', modifier };
     }
     if (isHighway(from)) return { kind: 'offRamp', modifier };
-    return { kind: roadClass === 'trunk' ? 'onRamp' : 'turn', modifier };
+    if (roadClass === 'trunk') return { kind: 'onRamp', modifier };
   }
   if (rivals.every((rival) => isPreferredExit(from, to, rival))) return NO_INSTRUCTION;
   const isAhead = (exit: Edge): boolean => getDeviationDeg(from, exit) < AHEAD_ANGLE_DEG;

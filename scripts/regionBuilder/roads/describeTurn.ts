@@ -13,11 +13,11 @@ const GIVE_WAY_DELAY_S = 4;
 
 const U_TURN_PENALTY_MIN = 1;
 const SERVICE_ROAD_PENALTY_MIN = 1;
-/** Longer than any detour, so that such a road is entered only to reach a waypoint on it. */
+/** More than any detour or toll penalty, so that such a road is entered only where it must be. */
 const ENTRY_PENALTY_MIN: Record<Access, number> = {
   public: 0,
-  destination: 120,
-  private: 480,
+  destination: 2000,
+  private: 4000,
   none: 0,
 };
 

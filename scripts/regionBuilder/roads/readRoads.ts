@@ -1,8 +1,7 @@
-import { COORDINATE_UNITS_PER_DEGREE } from '../../../src/services/directions/roadFormat';
+import { NodeCollector } from '../NodeCollector';
 import type { OsmRelation, ReadOsmElements } from '../osm';
 import { type Obstacle, parseObstacle } from './accessTags';
-import { NodeTable } from './NodeTable';
-import { NumberList } from './NumberList';
+import type { NodeTable } from './NodeTable';
 import { parseDrivingSide, parseRoadAttributes, type RoadAttributes } from './roadTags';
 
 /** A drivable way, or a run of its nodes where the extract lacks some of them. */
@@ -37,36 +36,32 @@ function resolveNodeRuns(nodeIds: number[], nodes: NodeTable): number[][] {
 
 /** Collects what routing needs in one pass over the elements. */
 export async function readRoads(readElements: ReadOsmElements): Promise<RoadData> {
-  const ids = new NumberList(Float64Array);
-  const lats = new NumberList(Int32Array);
-  const lons = new NumberList(Int32Array);
+  const nodeCollector = new NodeCollector();
   const obstacles = new Map<number, Obstacle>();
   const ways: { wayId: number; attributes: RoadAttributes; nodeIds: number[] }[] = [];
-  const relations: OsmRelation[] = [];
+  const restrictions: OsmRelation[] = [];
   const taggedDrivingSides: RoadData['taggedDrivingSides'] = [];
 
   for await (const elements of readElements()) {
     for (const element of elements) {
       if (element.type === 'node') {
+        const nodeIndex = nodeCollector.addNode(element);
         const obstacle = element.tags && parseObstacle(element.tags);
-        if (obstacle) obstacles.set(ids.length, obstacle);
-        ids.push(element.id);
-        lats.push(Math.round(element.lat * COORDINATE_UNITS_PER_DEGREE));
-        lons.push(Math.round(element.lon * COORDINATE_UNITS_PER_DEGREE));
+        if (obstacle) obstacles.set(nodeIndex, obstacle);
       } else if (element.type === 'way') {
         const attributes = element.tags && parseRoadAttributes(element.tags);
         if (attributes) ways.push({ wayId: element.id, attributes, nodeIds: element.refs });
       } else if (element.tags) {
-        if (element.tags.type?.startsWith('restriction')) relations.push(element);
+        if (element.tags.type?.startsWith('restriction')) restrictions.push(element);
         const drivingSide = parseDrivingSide(element.tags);
         if (drivingSide) taggedDrivingSides.push(drivingSide);
       }
     }
   }
 
-  const nodes = new NodeTable(ids.toArray(), lats.toArray(), lons.toArray());
+  const nodes = nodeCollector.createTable();
   const roads = ways.flatMap(({ wayId, attributes, nodeIds }) =>
     resolveNodeRuns(nodeIds, nodes).map((nodeIndexes) => ({ wayId, attributes, nodeIndexes })),
   );
-  return { nodes, obstacles, roads, restrictions: relations, taggedDrivingSides };
+  return { nodes, obstacles, roads, restrictions, taggedDrivingSides };
 }

@@ -34,7 +34,7 @@ function serializeRoad({ road: { attributes }, travel }: Edge): string {
 function getEdgeFlags(vertex: number, { graph, connectivity, drivingSide }: RoadModel): number {
   const { road, travel, isToll } = graph.edges[vertex];
   // A repeated via edge carries a restriction that does not bind a car that starts on it.
-  const canDepart = connectivity.canDepart[vertex] && vertex < graph.edgeCount;
+  const canDepart = connectivity.canDepart[vertex] && vertex < graph.originalEdgeCount;
   return (
     (isToll ? EdgeFlag.isToll : 0) |
     (road.attributes.isLink ? EdgeFlag.isLink : 0) |

@@ -46,7 +46,7 @@ export async function writeRoadTables(
     (vertex) => graph.edges[vertex].travel.access === 'public',
   );
 
-  reportProgress(`Preparing fastest routes over ${graph.edgeCount} edges`);
+  reportProgress(`Preparing fastest routes over ${graph.edges.length} edges`);
   // Unlike BEGIN, a savepoint also works inside a transaction of the caller.
   database.run(`SAVEPOINT roads; ${SCHEMA}`);
   const { order, layout } = writeFastestHierarchy(database, graph);
@@ -61,5 +61,5 @@ export async function writeRoadTables(
   writeEdgeTiles(database, model);
   const bounds = writeSnappingCells(database, model);
   database.run('RELEASE roads');
-  return { bounds, edgeCount: graph.edgeCount };
+  return { bounds, edgeCount: graph.edges.length };
 }

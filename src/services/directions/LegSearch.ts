@@ -35,7 +35,7 @@ export class LegSearch {
 
   constructor(
     network: RoadNetwork,
-    private readonly metric: Metric,
+    readonly metric: Metric,
     private readonly departures: Departure[],
     private readonly arrivals: Snap[],
   ) {

@@ -1,8 +1,8 @@
-import { getTurnAngleDeg } from '../../utils/geo';
 import { type Departure, type Leg, LegSearch, selectCheapest } from './LegSearch';
 import type { RoadNetwork } from './openRoadNetwork';
 import { COST_PER_SECOND, type Metric } from './routeCost';
 import type { Snap } from './snapWaypoint';
+import { decodeTurn } from './turnCode';
 
 /** A departure together with the legs that lead to it. */
 interface PartialRoute extends Departure {
@@ -13,7 +13,8 @@ interface PartialRoute extends Departure {
 const WAYPOINT_U_TURN_COST = 120 * COST_PER_SECOND;
 
 function isOppositeDirection(first: Snap, second: Snap): boolean {
-  return Math.abs(getTurnAngleDeg(first.bearingDeg, second.bearingDeg)) > 179;
+  const turnIndex = first.edge.nextEdgeIds.indexOf(second.edge.id);
+  return turnIndex !== -1 && decodeTurn(first.edge.turnCodes[turnIndex]).modifier === 'uturn';
 }
 
 function listUTurns(route: PartialRoute, snaps: Snap[]): PartialRoute[] {

@@ -48,8 +48,9 @@ function findRouteChoices(
   const tollFreeRoutes = findTollFreeRoutes(network, waypoints, bestRoute);
   const otherRoutes = findAlternativeRoutes({
     network,
+    waypoints,
     search,
-    bestCost: bestLeg.cost,
+    bestLeg,
     routes: [bestRoute, ...tollFreeRoutes],
     maxCount: maxRouteCount - 1 - tollFreeRoutes.length,
   });

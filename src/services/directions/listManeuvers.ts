@@ -10,8 +10,8 @@ export interface RouteManeuver extends Maneuver {
   segmentIndex: number;
 }
 
-/** The direction of a road is taken over this distance, past the flare of its junction. */
-const APPROACH_DISTANCE_M = 50;
+/** A road curves into a junction over this distance, so its direction is taken farther out. */
+const FLARE_LENGTH_M = 25;
 const U_TURN_ANGLE_DEG = 150;
 /** Two turns this close, such as across the median of a divided road, are driven as one. */
 const COMPOUND_TURN_LENGTH_M = 25;
@@ -28,25 +28,31 @@ function findRoadName(segments: RouteSegment[], segmentIndex: number): string {
   return getLabel(segments[index].edge);
 }
 
-function findDistantPoint(geometry: LatLon[], startIndex: number, step: 1 | -1): LatLon {
+/** Walks from `startIndex` to the last point within `FLARE_LENGTH_M` that is not an end. */
+function skipFlare(geometry: LatLon[], startIndex: number, step: 1 | -1): number {
   let index = startIndex;
   while (
-    geometry[index + step] &&
-    getDistanceM(geometry[startIndex], geometry[index]) < APPROACH_DISTANCE_M
+    geometry[index + 2 * step] &&
+    getDistanceM(geometry[startIndex], geometry[index + step]) < FLARE_LENGTH_M
   ) {
     index += step;
   }
-  return geometry[index];
+  return index;
+}
+
+/** The direction in which the route leads away from a junction, backward or forward along it. */
+function getOutwardBearingDeg(geometry: LatLon[], junctionIndex: number, step: 1 | -1): number {
+  const nearIndex = skipFlare(geometry, junctionIndex, step);
+  const farPoint = geometry[skipFlare(geometry, nearIndex, step) + step] ?? geometry[nearIndex];
+  return getBearingDeg(geometry[nearIndex], farPoint);
 }
 
 /** The direction after the start of one segment, relative to that before an earlier one. */
 function getNetModifier(trace: RouteTrace, fromIndex: number, toIndex: number): ManeuverModifier {
   const { geometry, segments } = trace;
-  const entry = segments[fromIndex].geometryIndex;
-  const exit = segments[toIndex].geometryIndex;
   const angleDeg = getTurnAngleDeg(
-    getBearingDeg(findDistantPoint(geometry, entry, -1), geometry[entry]),
-    getBearingDeg(geometry[exit], findDistantPoint(geometry, exit, 1)),
+    getOutwardBearingDeg(geometry, segments[fromIndex].geometryIndex, -1) + 180,
+    getOutwardBearingDeg(geometry, segments[toIndex].geometryIndex, 1),
   );
   return Math.abs(angleDeg) > U_TURN_ANGLE_DEG ? 'uturn' : getTurnModifier(angleDeg);
 }

@@ -7,7 +7,7 @@ export type Metric = 'fastest' | 'tollFree';
 export const COST_PER_SECOND = 100;
 
 // Tolls are penalized rather than removed, so that a route that must use one keeps it short.
-const TOLL_ENTRY_PENALTY_S = 24 * 3600;
+const TOLL_ENTRY_PENALTY_S = 6 * 3600;
 const TOLL_DURATION_FACTOR = 10;
 
 export function getEdgeCost(edge: { durationCs: number; isToll: boolean }, metric: Metric): number {

@@ -90,6 +90,9 @@ export function traceRoute(network: RoadNetwork, legs: Leg[]): RouteTrace {
     });
     trace.waypointIndexes.push(geometry.length - 1);
   });
-  if (geometry.length === 1) geometry.push(geometry[0]);
+  if (geometry.length === 1) {
+    geometry.push(geometry[0]);
+    trace.waypointIndexes[legs.length] = 1;
+  }
   return { ...trace, segments: trimSegments(trace.segments) };
 }

@@ -37,11 +37,11 @@ export interface Turn extends Instruction {
   entersToll: boolean;
   /** Time that the turn takes. An integer up to 1023. */
   delayS: number;
-  /** Makes the search avoid the turn, and is no part of the travel time. An integer up to 1023. */
+  /** Makes the search avoid the turn, and is no part of the travel time. An integer up to 4095. */
   penaltyMin: number;
 }
 
-/** Bits 0-3 kind, 4-6 modifier, 7 isDepartureOnly, 8 entersToll, 9-18 delayS, 19-28 penaltyMin. */
+/** Bits 0-3 kind, 4-6 modifier, 7 isDepartureOnly, 8 entersToll, 9-18 delayS, 19-30 penaltyMin. */
 export function encodeTurn(turn: Turn): number {
   return (
     TURN_KINDS.indexOf(turn.kind) |
@@ -60,7 +60,7 @@ export function decodeTurn(code: number): Turn {
     isDepartureOnly: ((code >> 7) & 1) === 1,
     entersToll: ((code >> 8) & 1) === 1,
     delayS: (code >> 9) & 1023,
-    penaltyMin: (code >> 19) & 1023,
+    penaltyMin: code >> 19,
   };
 }
 
