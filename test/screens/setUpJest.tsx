@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import { TextDecoder } from 'node:util';
+import { Image } from 'react-native';
 
 // Where Node's Buffer exists, @exodus/bytes takes the global TextDecoder for Node's. Expo's reads
 // only UTF-8. On Hermes the library recognizes Expo's as a polyfill and decodes by itself.
@@ -18,3 +19,6 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
+
+// jest-expo's image loader takes a callback, but React Native expects a promise from it.
+jest.spyOn(Image, 'getSize').mockImplementation(jest.fn());
