@@ -256,6 +256,15 @@ describe('stored routes', () => {
     expect(getStoredRoutes().map((route) => route.name)).toEqual(['Second', 'First']);
   });
 
+  it('are read where Buffer does not exist', async () => {
+    const { routes, routeImport } = await setUp();
+    const { routeId } = await routeImport.importFile(TRACK_FILE);
+    vi.stubGlobal('Buffer', undefined);
+    const { segments } = routes.getRoute(routeId);
+    vi.unstubAllGlobals();
+    expect(segments[0][0]).toEqual({ lat: 47, lon: 11, ele: 1000 });
+  });
+
   it('keep a new name as typed', async () => {
     const { routes, routeImport, getStoredRoutes } = await setUp();
     const { routeId } = await routeImport.importFile(TRACK_FILE);

@@ -91,6 +91,13 @@ test('Route detail: reverse, rename, delete and joining from far away', async ({
   await captureState(page, 'route-delete');
   await pressButton(page, 'Cancel');
 
+  await page.evaluate(() => {
+    const { services } = window.simulator;
+    const { bounds } = services.routes.store
+      .getState()
+      .routes.find((route) => route.name === 'Raven Pass');
+    window.simulator.moveCar({ lat: (bounds.south + bounds.north) / 2, lon: bounds.east + 0.05 });
+  });
   await pressButton(page, 'Follow');
   await expect(page.getByText('Where do you want to join it?')).toBeVisible();
   await captureState(page, 'route-join');

@@ -26,7 +26,7 @@ export function RouteCard({ route, onPress }: RouteCardProps): ReactElement {
         <RouteOutline segments={route.outline} />
         <View style={styles.caption}>
           <View style={styles.text}>
-            <Text variant="headline" numberOfLines={2}>
+            <Text variant="headline" numberOfLines={2} style={styles.name}>
               {route.name}
             </Text>
             <Text variant="detail" color="textSubtle">
@@ -49,4 +49,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
+  // Keeps a right-to-left name above its summary.
+  name: { textAlign: 'left' },
 });

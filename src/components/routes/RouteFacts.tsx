@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -20,7 +20,7 @@ export function RouteFacts({ route }: { route: RouteDetail }): ReactElement {
   return (
     <>
       <View>
-        <Text variant="title" role="heading" numberOfLines={2}>
+        <Text variant="title" role="heading" numberOfLines={2} style={styles.name}>
           {route.name}
         </Text>
         <Text variant="detail" color="textSubtle">
@@ -49,3 +49,8 @@ export function RouteFacts({ route }: { route: RouteDetail }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps a right-to-left name above its origin.
+  name: { textAlign: 'left' },
+});

@@ -2,7 +2,7 @@ import { and, desc, eq, getTableColumns } from 'drizzle-orm';
 import { createStore } from 'zustand/vanilla';
 
 import type { AppDatabase } from '../../types/database';
-import type { RouteListItem, RouteService } from '../../types/route';
+import type { RouteListItem, RoutePoint, RouteService } from '../../types/route';
 import { routeContents, routes } from '../database/schema/routes';
 import { normalizeRouteName } from './routeName';
 import { decodeSegments } from './segmentCodec';
@@ -26,29 +26,38 @@ export function createRouteRepository({ database }: { database: AppDatabase }): 
     store.setState({ routes: rows });
   }
 
+  /** Reads raw values, because Drizzle's row mapping can turn a blob into text without Buffer. */
+  function readSegments(routeId: string, column: 'points' | 'displayPoints'): RoutePoint[][] {
+    const [[bytes]] = database
+      .select({ bytes: routeContents[column] })
+      .from(routeContents)
+      .where(eq(routeContents.routeId, routeId))
+      .values();
+    return decodeSegments(bytes);
+  }
+
   return {
     store,
     loadRoutes,
 
     getRoute(routeId) {
       const [row] = database
-        .select({ summary: summaryColumns, points: routeContents.points })
+        .select(summaryColumns)
         .from(routes)
-        .innerJoin(routeContents, isContentOfRoute)
         .where(eq(routes.id, routeId))
         .all();
-      return row ? { ...row.summary, segments: decodeSegments(row.points) } : null;
+      return row ? { ...row, segments: readSegments(routeId, 'points') } : null;
     },
 
     getRouteDetail(routeId) {
-      const { displayPoints, elevationProfile, skippedPointCount } = routeContents;
+      const { elevationProfile, skippedPointCount } = routeContents;
       const [row] = database
-        .select({ detail: { ...listColumns, elevationProfile, skippedPointCount }, displayPoints })
+        .select({ ...listColumns, elevationProfile, skippedPointCount })
         .from(routes)
         .innerJoin(routeContents, isContentOfRoute)
         .where(eq(routes.id, routeId))
         .all();
-      return row ? { ...row.detail, displaySegments: decodeSegments(row.displayPoints) } : null;
+      return row ? { ...row, displaySegments: readSegments(routeId, 'displayPoints') } : null;
     },
 
     findDuplicateId(pointCount, { embeddedName, points }) {
