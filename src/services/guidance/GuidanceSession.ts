@@ -4,11 +4,11 @@ import type { GuidanceTarget } from '../../types/guidance';
 import { PROVIDER_TIMEOUT_MS, RATE_LIMIT_BACKOFF_MS } from '../../utils/providerRequest';
 import { createOriginWaypoint } from '../navigation/fixQuality';
 import { reverseSegments } from '../navigation/routeLine';
-import { planRoadRouteInSteps, planTrackInSteps, type RoutePlan } from '../navigation/routePlan';
+import { planRoadRoute, planTrackInSteps, type RoutePlan } from '../navigation/routePlan';
 import { findRejoinPathM } from '../navigation/routeProgress';
 import { createWaypointAt } from '../navigation/trackWaypoints';
 import { runInSlices } from '../routeImport/runInSlices';
-import { type Connector, isConnecting, planConnectorInSteps } from './connector';
+import { type Connector, isConnecting, planConnector } from './connector';
 import type { RequestRoute } from './createRouteRequester';
 import { addRoadData } from './roadData';
 import { RouteFollower } from './RouteFollower';
@@ -110,20 +110,19 @@ export class GuidanceSession {
   }
 
   private async prepareRoute(): Promise<void> {
-    const { target } = this;
+    const { target, context } = this;
+    if (target.kind === 'destination') {
+      this.followPlan(planRoadRoute(target.route), this.resumeFraction);
+      return context.onChange();
+    }
+    const { segments } = target.route;
     const plan = await this.runSteps(
-      target.kind === 'destination'
-        ? planRoadRouteInSteps(target.route)
-        : planTrackInSteps(
-            target.isReversed ? reverseSegments(target.route.segments) : target.route.segments,
-          ),
+      planTrackInSteps(target.isReversed ? reverseSegments(segments) : segments),
     );
     if (!plan) return;
     const follower = this.followPlan(plan, this.resumeFraction);
-    if (target.kind === 'track') {
-      this.roadDataWaitEndMs = this.context.clock.getMonotonicMs() + ROAD_DATA_WAIT_MS;
-    }
-    this.context.onChange();
+    this.roadDataWaitEndMs = context.clock.getMonotonicMs() + ROAD_DATA_WAIT_MS;
+    context.onChange();
     await this.loadRoadData(follower);
   }
 
@@ -163,10 +162,12 @@ export class GuidanceSession {
       this.target.kind === 'destination'
         ? this.rerouteToDestination(this.target, fix, isCurrent)
         : this.rerouteToTrack(follower, fix, isCurrent);
-    void request.catch(this.context.reportError).then(() => {
-      reroute.isPending = false;
-      this.context.onChange();
-    });
+    request
+      .finally(() => {
+        reroute.isPending = false;
+        this.context.onChange();
+      })
+      .catch(this.context.reportError);
   }
 
   private async rerouteToDestination(
@@ -177,10 +178,9 @@ export class GuidanceSession {
     const { lat, lon } = target.destination;
     const waypoints = [createOriginWaypoint(fix), { lat, lon }];
     const { route } = await this.context.requestRoute(waypoints, this.avoidsTolls);
-    const plan = route && (await this.runSteps(planRoadRouteInSteps(route)));
-    if (!route || !plan || !isCurrent()) return;
+    if (!route || !isCurrent()) return;
     this.target = { ...target, route };
-    this.followPlan(plan, 0);
+    this.followPlan(planRoadRoute(route), 0);
   }
 
   private async rerouteToTrack(
@@ -191,9 +191,8 @@ export class GuidanceSession {
     const rejoinPathM = findRejoinPathM(line, progress, fix);
     const waypoints = [createOriginWaypoint(fix), createWaypointAt(line, rejoinPathM)];
     const { route } = await this.context.requestRoute(waypoints);
-    if (!route || !isConnecting(route, fix, line, rejoinPathM)) return;
-    const plan = await this.runSteps(planConnectorInSteps(route, line, rejoinPathM));
-    if (!plan || !isCurrent()) return;
+    if (!route || !isCurrent() || !isConnecting(route, fix, line, rejoinPathM)) return;
+    const plan = planConnector(route, line, rejoinPathM);
     this.connector = { follower: new RouteFollower(plan, { kind: 'directions' }), rejoinPathM };
     this.connector.follower.applyFix(this.fix ?? fix);
   }

@@ -8,7 +8,7 @@ import {
   type RouteLine,
   VERTEX_SPACING_M,
 } from '../navigation/routeLine';
-import { planRoadRouteInSteps, type RoutePlan } from '../navigation/routePlan';
+import { planRoadRoute, type RoutePlan } from '../navigation/routePlan';
 import { classifyTurn, createManeuver } from '../navigation/turnCues';
 import type { RouteFollower } from './RouteFollower';
 
@@ -37,12 +37,12 @@ export function isConnecting(
 }
 
 /** The plan of `route`, with the turn onto the track in place of the arrival. */
-export function* planConnectorInSteps(
+export function planConnector(
   route: DirectionsRoute,
   track: RouteLine,
   rejoinPathM: number,
-): Generator<void, RoutePlan> {
-  const plan = yield* planRoadRouteInSteps(route);
+): RoutePlan {
+  const plan = planRoadRoute(route);
   const { pathLengthM } = plan.line;
   const angleDeg = getTurnAngleDeg(
     getBearingAt(plan.line, pathLengthM),

@@ -112,8 +112,8 @@ export function createGuidanceService(dependencies: Dependencies): GuidanceServi
     active = { session, announce: createAnnouncer(dependencies, session) };
     voice.cancelPrompts();
     storage.saveGuidance(session);
-    session.start();
     store.setState({ ...IDLE_STATE, status: 'waitingForLocation', target: describeTarget(target) });
+    session.start();
     const { fix } = location.store.getState();
     if (isFixCurrent(fix, clock)) applyFix(fix);
   }

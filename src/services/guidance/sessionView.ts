@@ -3,7 +3,7 @@ import type { GuidanceState, GuidanceStatus } from '../../types/guidance';
 import type { MapLine, MapPosition } from '../../types/map';
 import { getBearingDeg, getDistanceM } from '../../utils/geo';
 import { getDrawnFraction } from '../navigation/displayLine';
-import { getBearingAt, getEdgeIndex, getPointAt } from '../navigation/routeLine';
+import { getBearingAt, getPointAt, isInGap } from '../navigation/routeLine';
 import { getOutlook, type PlanOutlook } from '../navigation/routePlan';
 import { findRejoinPathM } from '../navigation/routeProgress';
 import { createManeuver } from '../navigation/turnCues';
@@ -54,16 +54,13 @@ function getLines(
   return isUnchanged ? previousLines : reusedLines;
 }
 
-function isInGap({ plan: { line } }: RouteFollower, pathM: number): boolean {
-  return line.vertices[getEdgeIndex(line, pathM)].isGapStart;
-}
-
 function getPosition(follower: RouteFollower, fix: LocationFix, outageS: number): MapPosition {
   const { plan, progress } = follower;
   const pathM = follower.estimatePathM(outageS);
   const point = getPointAt(plan.line, pathM);
   const isOnLine = follower.isOnRoute && progress.match?.isMatched;
-  const isNear = getDistanceM(point, fix) <= MAX_SNAP_DISTANCE_M && !isInGap(follower, pathM);
+  const isNear =
+    getDistanceM(point, fix) <= MAX_SNAP_DISTANCE_M && !isInGap(follower.plan.line, pathM);
   if (isOnLine && (isNear || outageS > 0)) {
     return { ...point, headingDeg: getBearingAt(plan.line, pathM) };
   }
@@ -110,7 +107,7 @@ function viewCues(session: GuidanceSession, follower: RouteFollower, outageS: nu
     return { ...outlook, ...addRemainder(session, follower, connector.rejoinPathM, outlook) };
   }
   const { status, pathM, isWrongWay } = follower.progress;
-  const isCrossingGap = status === 'onRoute' && outageS === 0 && isInGap(follower, pathM);
+  const isCrossingGap = status === 'onRoute' && outageS === 0 && isInGap(follower.plan.line, pathM);
   if (fix && (status === 'offRoute' || isCrossingGap)) {
     return viewStraightRejoin(session, follower, fix);
   }

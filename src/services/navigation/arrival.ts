@@ -1,14 +1,19 @@
 import { getDistanceM } from '../../utils/geo';
-import { clamp, getEdgeIndex, isRoundTrip, type RouteLine } from './routeLine';
+import { clamp, getEdgeIndex, getRouteDistanceM, isRoundTrip, type RouteLine } from './routeLine';
 import type { Observation, RouteMatch } from './routeMatch';
+
+/** A driver who stops this close to the end has parked there. */
+const PARKING_RADIUS_M = 45;
+/** Where a route's own distance exceeds the length of its line by this ratio, it is jitter. */
+const MIN_JITTER_RATIO = 1.2;
 
 /** Grows with speed, since the last fix before the end can be a second's travel from it. */
 function getArrivalRadiusM(speedMps: number): number {
-  return clamp(18 + 0.7 * speedMps, 25, 40);
+  return clamp(22 + 0.6 * speedMps, 28, 38);
 }
 
-/** True also where a recording ends by winding about the spot at which its rider stopped. */
-function isRestWithin(line: RouteLine, pathM: number, radiusM: number): boolean {
+/** Whether the line stays within `radiusM` of its end from `pathM` on. */
+function isRestNearEnd(line: RouteLine, pathM: number, radiusM: number): boolean {
   const end = line.vertices[line.vertices.length - 1];
   const edgeIndex = getEdgeIndex(line, pathM);
   for (let index = line.vertices.length - 2; index > edgeIndex; index -= 1) {
@@ -22,11 +27,17 @@ export function hasArrived(
   match: RouteMatch,
   { position, motion }: Observation,
 ): boolean {
-  const radiusM = getArrivalRadiusM(motion.speedMps);
+  const radiusM = motion.isStanding ? PARKING_RADIUS_M : getArrivalRadiusM(motion.speedMps);
   const remainingM = line.pathLengthM - match.pathM;
   if (match.isMatched && remainingM <= radiusM) return true;
   if (getDistanceM(position, line.vertices[line.vertices.length - 1]) > radiusM) return false;
-  if (match.isMatched) return isRestWithin(line, match.pathM, radiusM);
-  // Reaching the end by another road counts if that road can have replaced the rest of the route.
-  return remainingM <= 2 * match.unmatchedM && (!isRoundTrip(line) || remainingM < match.pathM);
+  if (!match.isMatched) {
+    // Reaching the end by another road counts if that road can have replaced the rest of the route.
+    return remainingM <= 2 * match.unmatchedM && (!isRoundTrip(line) || remainingM < match.pathM);
+  }
+  // A recording often ends by winding about the spot where its rider stopped.
+  const remainingRouteM = line.routeLengthM - getRouteDistanceM(line, match.pathM);
+  const isJitter = remainingRouteM > MIN_JITTER_RATIO * remainingM;
+  const isRestNegligible = isJitter || motion.isStanding || remainingM <= PARKING_RADIUS_M;
+  return isRestNegligible && isRestNearEnd(line, match.pathM, radiusM);
 }

@@ -152,6 +152,27 @@ describe('starting', () => {
   });
 });
 
+describe('arrival', () => {
+  it('counts parking just short of the end', () => {
+    const stop = { atM: 2960, durationS: 5 };
+    const fixes = simulateDrive(createLine([0, 0], [2962, 0]), { speedMps: 10, stop });
+
+    expect(replayFixes([STRAIGHT], fixes).at(-1).state).toBe('arrived');
+  });
+
+  it('counts reaching the end by another road', () => {
+    const fixes = simulateDrive(createLine([0, 0], [2000, 0], [2000, 400], [3000, 400], [3000, 0]));
+
+    expect(listStates(replayFixes([STRAIGHT], fixes))).toEqual(['onRoute', 'offRoute', 'arrived']);
+  });
+
+  it('does not wait for the jitter with which a recording ends', () => {
+    const track = recordTrack(STRAIGHT, { noiseM: 6, stop: { atM: 2985, durationS: 600 } });
+
+    expect(replayFixes([track], simulateDrive(STRAIGHT)).at(-1).state).toBe('arrived');
+  });
+});
+
 describe('unusual tracks', () => {
   it.each([
     { name: 'hairpins', road: HAIRPINS },

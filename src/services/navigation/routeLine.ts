@@ -12,6 +12,8 @@ export const CHUNK_EDGE_COUNT = 16;
 /** A recording that stood still scatters its points over about this length of line. */
 const CLUSTER_LENGTH_M = 100;
 const CLUSTER_RADIUS_M = 35;
+/** A shorter break, such as a logger makes at a red light, is guided across like any edge. */
+const MIN_GAP_LENGTH_M = 50;
 const MAX_ROUND_TRIP_OPENING_M = 250;
 const POINTS_PER_STEP = 1000;
 
@@ -107,7 +109,8 @@ function* selectVertices(segments: LatLon[][], points: LatLon[]): Generator<void
   let firstIndex = 0;
   for (const segment of segments) {
     const lastIndex = firstIndex + segment.length - 1;
-    if (firstIndex > 0) vertices[vertices.length - 1].isGapStart = true;
+    const last: Vertex | undefined = vertices[vertices.length - 1];
+    if (last) last.isGapStart = getDistanceM(last, segment[0]) > MIN_GAP_LENGTH_M;
     appendVertex(vertices, points, firstIndex, routeM);
     for (let index = firstIndex + 1; index <= lastIndex; index += 1) {
       const stepM = getDistanceM(points[index - 1], points[index]);
@@ -169,6 +172,10 @@ export function reverseSegments(segments: LatLon[][]): LatLon[][] {
 
 export function getEdgeIndex({ vertices }: RouteLine, pathM: number): number {
   return clamp(findLastIndexAtMost(vertices, 'pathM', pathM), 0, vertices.length - 2);
+}
+
+export function isInGap(line: RouteLine, pathM: number): boolean {
+  return line.vertices[getEdgeIndex(line, pathM)].isGapStart;
 }
 
 export function getPointAt(line: RouteLine, pathM: number): LatLon {

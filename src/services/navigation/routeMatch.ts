@@ -15,6 +15,7 @@ import {
 import type { Projection } from './projection';
 import { clamp, getBearingAt, type RouteLine } from './routeLine';
 
+/** Falling back this far is travel against the line, not noise. */
 export const MAX_BACKTRACK_M = 60;
 
 /** Within this distance of a track's start, a driver who is also near its end is at the start. */
@@ -23,7 +24,11 @@ const START_RADIUS_M = 200;
 const END_ZONE_M = 50;
 /** Until the driver has advanced this far, travel against a track reverses it. */
 const DIRECTION_CONFIRMATION_M = 200;
+/** The standard deviation of a predicted position, as a share of its tolerance. */
+const PATH_SIGMA_RATIO = 0.4;
+/** After this much travel without a match, being near the line no longer counts as on it. */
 const MAX_UNMATCHED_M = 250;
+/** A skip up to this long cuts a bend; a longer one goes to another part of the route. */
 const MAX_SHORT_SKIP_M = 200;
 /** Travel along another pass that it takes to move there. */
 const SUPPORT_M = { shortSkip: 15, withoutCurrentPass: 40, againstCurrentPass: 90 };
@@ -99,10 +104,10 @@ function findCurrentPass(
   const toleranceM = PATH_TOLERANCE_M + stepM * (isAfterOutage ? 1 : 0.5);
   // Without a heading, falling back is the only sign that the driver has rounded a turnaround.
   const turnaroundM = motion.isHeadingMeasured ? 0 : 2 * match.backtrackM;
+  const maxAdvanceM = stepM + 2 * toleranceM + turnaroundM;
   const reachable = projections.filter((projection) => {
     const advanceM = projection.pathM - match.pathM;
-    if (match.isMatched)
-      return advanceM >= -toleranceM && advanceM <= stepM + 2 * toleranceM + turnaroundM;
+    if (match.isMatched) return advanceM >= -toleranceM && advanceM <= maxAdvanceM;
     // The driver is either back where the line was left, or has kept pace beside it.
     if (projection.offsetM > NEAR_OFFSET_M) return false;
     if (Math.abs(advanceM) <= toleranceM) return true;
@@ -111,7 +116,7 @@ function findCurrentPass(
   return selectBestProjection(
     reachable,
     motion,
-    (pathM) => (2.5 * (pathM - expectedPathM - turnaroundM)) ** 2 / toleranceM ** 2 / 2,
+    (pathM) => ((pathM - expectedPathM - turnaroundM) / (toleranceM * PATH_SIGMA_RATIO)) ** 2 / 2,
   );
 }
 
@@ -137,8 +142,7 @@ export function isDirectionConfirmed(match: RouteMatch): boolean {
 
 /** Near the line but along no pass of it, as when riding another part of it the wrong way. */
 export function isFollowingNoPass({ unmatchedM, candidates }: RouteMatch, motion: Motion): boolean {
-  if (unmatchedM <= MAX_UNMATCHED_M || candidates.length === 0 || motion.headingDeg === null)
-    return false;
+  if (unmatchedM <= MAX_UNMATCHED_M || candidates.length === 0) return false;
   return candidates.every(
     (candidate) => candidate.supportM === 0 && getAlignment(candidate, motion) < 0.5,
   );
@@ -179,9 +183,9 @@ function smoothPathM(expectedPathM: number, measuredPathM: number, motion: Motio
 /** A derived heading lags too much to tell, so without a measured one the positions decide. */
 function isMovingAlong(match: RouteMatch, current: Projection, motion: Motion): boolean {
   if (motion.isHeadingMeasured) return getAlignment(current, motion) > 0;
-  return (
-    match.backtrackM < NEAR_OFFSET_M && (current.pathM > 0 || getAlignment(current, motion) > 0)
-  );
+  // A position before the start of the line cannot fall back, so there only the heading tells.
+  if (current.pathM === 0) return getAlignment(current, motion) > 0;
+  return match.backtrackM < NEAR_OFFSET_M;
 }
 
 function predictPathM(line: RouteLine, match: RouteMatch, observation: Observation): number {

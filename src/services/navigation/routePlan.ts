@@ -1,5 +1,6 @@
 import type { DirectionsRoute, Maneuver } from '../../types/directions';
 import type { LatLon } from '../../types/geo';
+import { finishSteps } from '../../utils/finishSteps';
 import { buildDisplayLineInSteps, type DisplayLine } from './displayLine';
 import {
   buildRouteLineInSteps,
@@ -73,6 +74,11 @@ export function* planRoadRouteInSteps(route: RoadRoute): Generator<void, RoutePl
     speedLimitKmh,
   }));
   return { line, display, maneuvers, speedLimits, timetable: createTimetable(line, route) };
+}
+
+/** Plans without pausing: a reroute must not wait for timers, which can stop in the background. */
+export function planRoadRoute(route: RoadRoute): RoutePlan {
+  return finishSteps(planRoadRouteInSteps(route));
 }
 
 /** The index of the first maneuver beyond `pathM`, or of the arrival. */

@@ -15,8 +15,8 @@ import { isRoundTrip, type RouteLine } from './routeLine';
 import {
   createMatch,
   getMaxJoinPathM,
-  isFollowingNoPass,
   isDirectionConfirmed,
+  isFollowingNoPass,
   joinLine,
   MAX_BACKTRACK_M,
   type Observation,
@@ -134,13 +134,15 @@ function updateDeviation(
 function applyMatch(progress: RouteProgress, match: RouteMatch): RouteProgress {
   const { backtrackM } = match;
   const mayReverse = progress.options.kind === 'track' && !isDirectionConfirmed(match);
-  const wrongWayLimitM = progress.isWrongWay ? MAX_BACKTRACK_M / 2 : MAX_BACKTRACK_M;
+  const isWrongWay = progress.isWrongWay
+    ? backtrackM >= MAX_BACKTRACK_M / 2
+    : backtrackM >= MAX_BACKTRACK_M && progress.motion.speedMps > 0;
   return {
     ...progress,
     status: 'onRoute',
     pathM: match.pathM + Math.min(backtrackM, MAX_HELD_BACKTRACK_M),
     match,
-    isWrongWay: backtrackM >= wrongWayLimitM && !mayReverse,
+    isWrongWay: isWrongWay && !mayReverse,
   };
 }
 

@@ -1,7 +1,7 @@
 import CheapRuler from 'cheap-ruler';
 
 import { MAX_WAYPOINT_COUNT, type Waypoint } from '../../types/directions';
-import { getBearingAt, getEdgeIndex, getPointAt, type RouteLine } from './routeLine';
+import { getBearingAt, getPointAt, isInGap, type RouteLine } from './routeLine';
 
 /** A corner is often a junction, where a waypoint could snap to any of its roads. */
 const CORNER_CLEARANCE_M = 40;
@@ -34,7 +34,8 @@ function measureLeg(line: RouteLine, fromPathM: number, toPathM: number): Leg {
   const ruler = new CheapRuler(from.lat, 'meters');
   const stepM = Math.max(20, lengthM / MAX_SAMPLE_COUNT);
   let maxOffsetM = lengthM * LENGTH_WEIGHT;
-  for (let pathM = fromPathM + MIN_LEG_LENGTH_M; pathM < toPathM - MIN_LEG_LENGTH_M;) {
+  const lastPathM = toPathM - MIN_LEG_LENGTH_M;
+  for (let pathM = fromPathM + MIN_LEG_LENGTH_M; pathM < lastPathM; pathM += stepM) {
     const { lat, lon } = getPointAt(line, pathM);
     const offsetM = ruler.pointToSegmentDistance(
       [lon, lat],
@@ -45,7 +46,6 @@ function measureLeg(line: RouteLine, fromPathM: number, toPathM: number): Leg {
       maxOffsetM = offsetM;
       leg.splitPathM = pathM + CORNER_CLEARANCE_M;
     }
-    pathM += stepM;
   }
   return { ...leg, priorityM: maxOffsetM + lengthM * LENGTH_WEIGHT };
 }
@@ -70,6 +70,6 @@ export function selectTrackWaypoints(line: RouteLine): TrackWaypoint[] {
     );
   }
   return [0, ...legs.map(({ toPathM }) => toPathM)]
-    .filter((pathM) => !line.vertices[getEdgeIndex(line, pathM)].isGapStart)
+    .filter((pathM) => !isInGap(line, pathM))
     .map((pathM) => ({ pathM, waypoint: createWaypointAt(line, pathM) }));
 }

@@ -70,6 +70,16 @@ describe('turn cues', () => {
   });
 
   it('takes no turn from the direction of a gap', () => {
-    expect(findCues(createLine([0, 0], [500, 0]), createLine([500, 900], [900, 900]))).toEqual([]);
+    const segments = [createLine([0, 0], [500, 0]), createLine([500, 900], [900, 900])];
+
+    expect(findCues(...segments.map((segment) => recordTrack(segment, { speedMps: 5 })))).toEqual(
+      [],
+    );
+  });
+
+  it('keeps a turn at which the recording was paused', () => {
+    const segments = [createLine([0, 0], [500, 0]), createLine([500, 5], [500, 400])];
+
+    expect(findModifiers(...segments)).toEqual(['left']);
   });
 });

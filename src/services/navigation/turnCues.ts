@@ -2,7 +2,7 @@ import type { Maneuver, ManeuverModifier } from '../../types/directions';
 import type { LatLon } from '../../types/geo';
 import { getBearingDeg, getDistanceM, getTurnAngleDeg } from '../../utils/geo';
 import { getMeanPosition } from './motion';
-import { getPointAt, type RouteLine } from './routeLine';
+import { getPointAt, isInGap, type RouteLine } from './routeLine';
 
 /** A turn changes direction at the vertex, which excludes gentle bends... */
 const LOCAL_ARM_M = 25;
@@ -59,6 +59,9 @@ function measureBend(line: RouteLine, vertexIndex: number): Bend | null {
   );
   if (Math.abs(localAngleDeg) < MIN_LOCAL_ANGLE_DEG) return null;
 
+  // The direction of a gap is not that of any road.
+  if (isInGap(line, pathM - LOCAL_ARM_M) || isInGap(line, pathM + LOCAL_ARM_M)) return null;
+
   const before = getStretch(line, pathM, -1);
   const after = getStretch(line, pathM, 1);
   if ([before, after].some(({ near, far }) => getDistanceM(near, far) < MIN_STRETCH_M)) return null;
@@ -89,8 +92,7 @@ export function* findTurnCuesInSteps(line: RouteLine): Generator<void, PlannedMa
   let previous: Bend | null = null;
   for (let index = 1; index < line.vertices.length - 1; index += 1) {
     yield;
-    // The direction of a gap is not that of any road.
-    if (line.vertices[index].isGapStart || line.vertices[index - 1].isGapStart) continue;
+
     const bend = measureBend(line, index);
     if (!bend) continue;
     if (!previous || !isSameTurn(previous, bend)) turns.push(bend);
