@@ -12,12 +12,12 @@ function getArrivalRadiusM(speedMps: number): number {
   return clamp(22 + 0.6 * speedMps, 28, 38);
 }
 
-/** Whether the line stays within `radiusM` of its end from `pathM` on. */
-function isRestNearEnd(line: RouteLine, pathM: number, radiusM: number): boolean {
+/** Whether the line stays within the parking radius of its end from `pathM` on. */
+function isRestNearEnd(line: RouteLine, pathM: number): boolean {
   const end = line.vertices[line.vertices.length - 1];
   const edgeIndex = getEdgeIndex(line, pathM);
   for (let index = line.vertices.length - 2; index > edgeIndex; index -= 1) {
-    if (getDistanceM(line.vertices[index], end) > radiusM) return false;
+    if (getDistanceM(line.vertices[index], end) > PARKING_RADIUS_M) return false;
   }
   return true;
 }
@@ -39,5 +39,5 @@ export function hasArrived(
   const remainingRouteM = line.routeLengthM - getRouteDistanceM(line, match.pathM);
   const isJitter = remainingRouteM > MIN_JITTER_RATIO * remainingM;
   const isRestNegligible = isJitter || motion.isStanding || remainingM <= PARKING_RADIUS_M;
-  return isRestNegligible && isRestNearEnd(line, match.pathM, radiusM);
+  return isRestNegligible && isRestNearEnd(line, match.pathM);
 }

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createRoadRoute } from '../../../test/navigation/createRoadRoute';
 import { createLine } from '../../../test/navigation/trackShapes';
-import { finishSteps } from '../../utils/finishSteps';
+import { runToCompletion } from '../../utils/runToCompletion';
 import { applyRoadLegs, findRoadLegsInSteps } from './roadLegs';
 import { getOutlook, planTrackInSteps } from './routePlan';
 import { createWaypointAt } from './trackWaypoints';
@@ -11,7 +11,7 @@ const TRACK = createLine([0, 0], [1000, 0], [1000, 1000], [0, 1000]);
 
 /** The first leg runs along the track. The second turns `secondLegOffsetM` before the track does. */
 function planWithRoad(secondLegOffsetM) {
-  const plan = finishSteps(planTrackInSteps([TRACK]));
+  const plan = runToCompletion(planTrackInSteps([TRACK]));
   const cornerNorthM = 1000 - secondLegOffsetM;
   const road = createLine([0, 0], [1000, 0], [1000, 500], [1000, cornerNorthM], [0, 1000]);
   const route = createRoadRoute(road, {
@@ -23,7 +23,7 @@ function planWithRoad(secondLegOffsetM) {
     pathM,
     waypoint: createWaypointAt(plan.line, pathM),
   }));
-  return applyRoadLegs(plan, finishSteps(findRoadLegsInSteps(plan.line, waypoints, route)));
+  return applyRoadLegs(plan, runToCompletion(findRoadLegsInSteps(plan.line, waypoints, route)));
 }
 
 function listNames({ maneuvers }) {

@@ -1,7 +1,7 @@
 import Flatbush from 'flatbush';
 
 import type { LatLon } from '../../types/geo';
-import { finishSteps } from '../../utils/finishSteps';
+import { runToCompletion } from '../../utils/runToCompletion';
 import { getBearingDeg, getBounds, getDistanceM, getTurnAngleDeg } from '../../utils/geo';
 
 /** Points closer together than this describe the recording's jitter, not the shape of the road. */
@@ -163,7 +163,7 @@ export function* buildRouteLineInSteps(allSegments: LatLon[][]): Generator<void,
 
 /** `segments` must hold at least one point. */
 export function buildRouteLine(segments: LatLon[][]): RouteLine {
-  return finishSteps(buildRouteLineInSteps(segments));
+  return runToCompletion(buildRouteLineInSteps(segments));
 }
 
 export function reverseSegments(segments: LatLon[][]): LatLon[][] {

@@ -1,6 +1,6 @@
 import type { DirectionsRoute, Maneuver } from '../../types/directions';
 import type { LatLon } from '../../types/geo';
-import { finishSteps } from '../../utils/finishSteps';
+import { runToCompletion } from '../../utils/runToCompletion';
 import { buildDisplayLineInSteps, type DisplayLine } from './displayLine';
 import {
   buildRouteLineInSteps,
@@ -78,7 +78,7 @@ export function* planRoadRouteInSteps(route: RoadRoute): Generator<void, RoutePl
 
 /** Plans without pausing: a reroute must not wait for timers, which can stop in the background. */
 export function planRoadRoute(route: RoadRoute): RoutePlan {
-  return finishSteps(planRoadRouteInSteps(route));
+  return runToCompletion(planRoadRouteInSteps(route));
 }
 
 /** The index of the first maneuver beyond `pathM`, or of the arrival. */

@@ -8,12 +8,12 @@ import {
   HAIRPINS,
   STRAIGHT,
 } from '../../../test/navigation/trackShapes';
-import { finishSteps } from '../../utils/finishSteps';
+import { runToCompletion } from '../../utils/runToCompletion';
 import { buildRouteLine } from './routeLine';
 import { findTurnCuesInSteps } from './turnCues';
 
 function findCues(...segments) {
-  return finishSteps(findTurnCuesInSteps(buildRouteLine(segments)));
+  return runToCompletion(findTurnCuesInSteps(buildRouteLine(segments)));
 }
 
 function findModifiers(...segments) {
