@@ -19,6 +19,15 @@ export interface OverlayInput {
 
 const { noValue, units: unitLabels } = strings.common;
 
+/** At the given offset, which for a stored clip can differ from the phone's current time zone. */
+export function formatClockFields(
+  timeMs: number,
+  utcOffsetMin: number,
+): Pick<OverlayFields, 'date' | 'time'> {
+  const localTime = new Date(timeMs + utcOffsetMin * 60_000).toISOString();
+  return { date: localTime.slice(0, 10), time: localTime.slice(11, 19) };
+}
+
 function formatSpeed(speedMps: number | null, units: SpeedUnits): string {
   return speedMps === null ? noValue : `${convertSpeed(speedMps, units)} ${unitLabels[units]}`;
 }
@@ -31,8 +40,7 @@ function formatHeading(headingDeg: number | null): string {
 /** The overlay of a frame captured at the wall-clock time `frameMs`. */
 export function getOverlayFields(input: OverlayInput, frameMs: number): OverlayFields {
   const { fix, units, utcOffsetMin } = input;
-  const localTime = new Date(frameMs + utcOffsetMin * 60_000).toISOString();
-  const clockFields = { date: localTime.slice(0, 10), time: localTime.slice(11, 19) };
+  const clockFields = formatClockFields(frameMs, utcOffsetMin);
   if (!fix || frameMs - fix.timestampMs > MAX_FIX_AGE_MS) {
     return { ...clockFields, speed: noValue, heading: noValue, position: noValue };
   }

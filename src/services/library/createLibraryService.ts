@@ -5,6 +5,7 @@ import type { Adapters } from '../../types/adapters';
 import type { Clip } from '../../types/footage';
 import type { LibraryService } from '../../types/library';
 import type { PermissionService } from '../../types/permissions';
+import { formatClockFields } from '../../utils/overlay';
 import { simplifySegments } from '../../utils/simplifyLine';
 import type { ClipStorage } from '../storage/ClipStorage';
 import { buildGpx } from './buildGpx';
@@ -27,9 +28,8 @@ interface Dependencies extends Pick<Adapters, 'database' | 'fileExporter' | 'fil
 
 /** "Wayreel 2027-01-10 14.09.00", in the time zone of the recording, as its overlay is. */
 function formatExportName(startedAt: string, utcOffsetMin: number): string {
-  const localTime = new Date(Date.parse(startedAt) + utcOffsetMin * 60_000).toISOString();
-  const time = localTime.slice(11, 19).replace(/:/g, '.');
-  return `${strings.common.appName} ${localTime.slice(0, 10)} ${time}`;
+  const { date, time } = formatClockFields(Date.parse(startedAt), utcOffsetMin);
+  return `${strings.common.appName} ${date} ${time.replace(/:/g, '.')}`;
 }
 
 export function createLibraryService(dependencies: Dependencies): LibraryService {

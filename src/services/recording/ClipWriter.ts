@@ -12,7 +12,7 @@ import type { LiveClip } from './LiveClip';
 
 export const RECORDER_TIMEOUT_MS = 10_000;
 
-type ClipEvent = Extract<RecorderEvent, { clipId: string }>;
+export type ClipEvent = Extract<RecorderEvent, { clipId: string }>;
 
 interface Dependencies extends Pick<Adapters, 'clock' | 'recorder' | 'reportError'> {
   clipStorage: ClipStorage;

@@ -1,11 +1,10 @@
 import type { LocationFix } from '../../types/geo';
 import type { RecorderEvent } from '../../types/recorder';
 import type { RecordingState, StartOptions, StartRefusal } from '../../types/recording';
+import type { ClipEvent } from './ClipWriter';
 import type { RecordingContext } from './recordingContext';
 import { NO_TRIP_STATE } from './recordingState';
 import { TripRecorder } from './TripRecorder';
-
-type ClipEvent = Extract<RecorderEvent, { clipId: string }>;
 
 /**
  * Routes events to the open trip and publishes its state. A handler only records what happened and

@@ -82,7 +82,7 @@ export class TripRecorder {
     if (action.type === 'stop') return this.stop(action.reason);
     if (action.type === 'setFrameRate') return writer.setFrameRate(clip, action.fps);
     if (action.type === 'startNextClip') await this.startNextClip();
-    else await this.checkBattery();
+    else await this.checkBattery(clip);
   }
 
   /** Resolves whether the next clip has started. A recorder failure becomes an interruption. */
@@ -138,13 +138,13 @@ export class TripRecorder {
   }
 
   /** A closed file survives a dead battery whole. */
-  private async checkBattery(): Promise<void> {
+  private async checkBattery(clip: LiveClip): Promise<void> {
     const { batteryLevel, isCharging } = this.context.device.getState();
     // Phones report 5% as a float slightly above or below 0.05.
     const isLow = batteryLevel !== null && Number(batteryLevel.toFixed(2)) <= LOW_BATTERY_LEVEL;
     if (!isLow || isCharging || this.hasWarnedOfBattery) return;
     this.hasWarnedOfBattery = true;
-    await this.startNextClip();
+    if (clip.durationS > 0) await this.startNextClip();
     this.context.alerts.showNotice('batteryLow');
   }
 

@@ -10,7 +10,7 @@ import { RecordingController } from './RecordingController';
 export function createRecordingService(dependencies: RecordingDependencies): RecordingService {
   const context = createRecordingContext(dependencies);
   const { alerts, clipStorage, conditions, finalizer, locker, store, timers, writer } = context;
-  const { permissions, recorder, reportError } = dependencies;
+  const { device, permissions, recorder, reportError } = dependencies;
   const controller = new RecordingController(context);
   let isReconciled = false;
 
@@ -82,7 +82,8 @@ export function createRecordingService(dependencies: RecordingDependencies): Rec
       });
     },
     async startRecording(options = {}) {
-      if (permissions.store.getState().camera !== 'granted') {
+      // A start from the car display cannot show a prompt on a phone that is not visible.
+      if (permissions.store.getState().camera !== 'granted' && device.getState().isForeground) {
         await permissions.requestPermission('camera');
       }
       const refusal = await controller.runCommand(() => startTrip(options));

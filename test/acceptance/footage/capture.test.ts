@@ -1,6 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { flushPromises } from '../../fakes/FakeClock';
 import { type FootageApp, launchApp, launchRecordingApp } from './FootageApp';
 
 function getOpenOptions(app: FootageApp) {
@@ -61,6 +60,16 @@ describe('starting and stopping', () => {
     await app.permissions.refreshPermissions();
 
     expect(await app.recording.startRecording()).toEqual({ reason: 'cameraDenied' });
+  });
+
+  it('shows no permission prompt while the app is not visible', async () => {
+    const app = await launchApp();
+    app.permissionGateway.statuses.camera = 'undetermined';
+    await app.permissions.refreshPermissions();
+    app.device.setState({ isForeground: false });
+
+    expect(await app.recording.startRecording()).toEqual({ reason: 'cameraDenied' });
+    expect(app.permissionGateway.requestedNames).toEqual([]);
   });
 
   it('is refused when the OS requires the app to be visible', async () => {
@@ -319,7 +328,6 @@ describe('the overlay', () => {
 
     app.phone.clock.utcOffsetMin = 120;
     await app.advanceSeconds(1);
-    await flushPromises();
 
     expect(app.listClipRows().map((clip) => clip.utcOffsetMin)).toEqual([0, 120]);
   });
