@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { BackgroundStep } from '../src/components/onboarding/BackgroundStep';
 import { CameraBlockerStep } from '../src/components/onboarding/CameraBlockerStep';
 import { MountViewfinder } from '../src/components/onboarding/MountViewfinder';
-import { WelcomeStep } from '../src/components/onboarding/WelcomeStep';
+import { BackgroundStep, WelcomeStep } from '../src/components/onboarding/PermissionSteps';
 import { Screen, TabHeader } from '../src/components/ui';
 import { useOnboarding } from '../src/hooks/useOnboarding';
 import { strings } from '../src/i18n';

@@ -14,6 +14,7 @@ import {
   TabHeader,
 } from '../../src/components/ui';
 import { type ClipSelection, useClipSelection } from '../../src/hooks/useClipSelection';
+import { useIsLandscape } from '../../src/hooks/useIsLandscape';
 import { useTripList } from '../../src/hooks/useTripList';
 import { strings } from '../../src/i18n';
 import { spacing } from '../../src/theme';
@@ -30,18 +31,21 @@ function getTitle({ isActive, clips }: ClipSelection): string {
 export default function LibraryScreen(): ReactElement {
   const { rows, filter, setFilter, loadMore } = useTripList();
   const selection = useClipSelection(rows);
+  const isLandscape = useIsLandscape();
   const isLibraryEmpty = rows.length === 0 && filter === 'all';
   const controls = (
-    <View style={styles.controls}>
-      <Card>
+    <View style={[styles.controls, isLandscape && styles.wideControls]}>
+      <Card style={isLandscape && styles.wideMeter}>
         <StorageMeter />
       </Card>
-      <SegmentedControl
-        label={strings.library.filter}
-        options={FILTER_OPTIONS}
-        value={filter}
-        onChange={setFilter}
-      />
+      <View style={isLandscape && styles.wideFilter}>
+        <SegmentedControl
+          label={strings.library.filter}
+          options={FILTER_OPTIONS}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
     </View>
   );
   return (
@@ -84,6 +88,9 @@ const styles = StyleSheet.create({
   headerButton: { paddingHorizontal: spacing.xs },
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   controls: { gap: spacing.md },
+  wideControls: { flexDirection: 'row', alignItems: 'center' },
+  wideMeter: { flex: 3, paddingVertical: spacing.sm },
+  wideFilter: { flex: 2 },
   row: { gap: spacing.sm, paddingTop: spacing.md },
   firstRowOfDay: { paddingTop: spacing.lg + spacing.xs },
 });

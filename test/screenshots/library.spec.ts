@@ -7,12 +7,12 @@ import {
   openTab,
   pressButton,
   restartApp,
-  setSimulatorState,
   test,
 } from '../browser/phone';
 import { captureMainScreen, captureState } from './capture';
 
-const LONG_NAME = 'Großglockner-Hochalpenstraße, Kaiser-Franz-Josefs-Höhe · 東京タワー · Красная площадь';
+const LONG_NAME =
+  'Großglockner-Hochalpenstraße, Kaiser-Franz-Josefs-Höhe · 東京タワー · Красная площадь';
 
 async function startRecording(page: Page, destinationName: string) {
   await page.evaluate(async (name) => {
@@ -24,7 +24,9 @@ async function startRecording(page: Page, destinationName: string) {
 }
 
 async function recordFromLibrary(page: Page) {
-  await page.evaluate(() => window.simulator.services.settings.updateSettings({ clipLengthMin: 1 }));
+  await page.evaluate(() =>
+    window.simulator.services.settings.updateSettings({ clipLengthMin: 1 }),
+  );
   await pressButton(page, 'Record a drive');
   await expect(page.getByRole('button', { name: 'Stop' })).toBeVisible();
 }
@@ -48,7 +50,10 @@ test('Library, trip detail and player', async ({ page }) => {
   await page.getByRole('radio', { name: 'All trips' }).click();
 
   await pressButton(page, 'Select');
-  await page.getByRole('checkbox', { name: /^Clip at/ }).nth(1).click();
+  await page
+    .getByRole('checkbox', { name: /^Clip at/ })
+    .nth(1)
+    .click();
   await captureMainScreen(page, 'library-selection');
   await pressButton(page, 'Done');
 
@@ -124,21 +129,23 @@ test('finished trip summary', async ({ page }) => {
 });
 
 test('interrupted trip summary with a long name', async ({ page }) => {
-  await openPhone(page, { path: '/library' });
+  await openPhone(page, { path: '/library', simulator: { platform: 'ios' } });
   await recordFromLibrary(page);
   await page.evaluate(
     (destinationName) =>
       window.simulator.services.recording.setTripLabel({ routeId: null, destinationName }),
     LONG_NAME,
   );
-  for (const isCameraTaken of [true, false]) {
+  for (const isForeground of [false, true, false]) {
     await fastForward(page, 20);
-    await setSimulatorState(page, { isCameraTaken });
+    await page.evaluate((state) => window.simulator.adapters.device.setState(state), {
+      isForeground,
+    });
   }
-  await fastForward(page, 20);
+  await fastForward(page, 1);
   await endDrive(page);
   await captureMainScreen(page, 'trip-summary-interrupted');
-  await page.getByText(/^Gap at/).scrollIntoViewIfNeeded();
+  await page.getByText('Delete trip').scrollIntoViewIfNeeded();
   await captureState(page, 'trip-summary-gaps');
 });
 
@@ -153,16 +160,19 @@ test('trip and clip with no location', async ({ page }) => {
 });
 
 test('trip summary after a stop by storage', async ({ page }) => {
-  await openPhone(page, { path: '/library' });
+  await openPhone(page);
   await page.evaluate(async () => {
     const { services } = window.simulator;
     await services.settings.updateSettings({ clipLengthMin: 1 });
     await window.simulator.fillStorage({ isLocked: true, freeGB: 0.05 });
-    await services.drive.startDrive({ target: null, shouldRecord: true }, { allowsSingleClip: true });
+    await services.drive.startDrive(
+      { target: null, shouldRecord: true },
+      { allowsSingleClip: true },
+    );
     await window.simulator.finishClip();
   });
   await expect(page.getByText('Saved on this phone')).toBeVisible();
   await captureState(page, 'trip-summary-stopped-by-storage');
-  await pressButton(page, 'Done');
+  await pressButton(page, 'Open Library');
   await captureState(page, 'library-storage-full');
 });

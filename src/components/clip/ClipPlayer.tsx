@@ -24,7 +24,8 @@ import { VideoButtons } from './VideoButtons';
 import { VideoSurface } from './VideoSurface';
 
 /** The share of an upright window that a portrait video takes. */
-const PORTRAIT_VIDEO_FRACTION = 0.42;
+const PORTRAIT_VIDEO_FRACTION = 0.4;
+const MIN_REGULAR_HEIGHT = 760;
 
 interface ClipPlayerProps {
   detail: ClipDetail;
@@ -107,7 +108,12 @@ export function ClipPlayer({ detail, startS, navigation, options }: ClipPlayerPr
         <View style={isLandscape ? styles.sidePanel : styles.fill}>
           <ScrollView contentContainerStyle={styles.details}>
             {transport}
-            <TelemetryCard clip={clip} samples={samples} store={playback.store} />
+            <TelemetryCard
+              clip={clip}
+              samples={samples}
+              store={playback.store}
+              isCompact={isPortraitVideo || height < MIN_REGULAR_HEIGHT}
+            />
           </ScrollView>
           <ClipActions detail={detail} onActionStart={playback.pause} />
         </View>
@@ -125,8 +131,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     overflow: 'hidden',
   },
-  sidePanel: { width: 320, paddingTop: spacing.sm },
+  sidePanel: { width: 320 },
   videoButtons: { position: 'absolute', top: spacing.xs, right: spacing.xs },
   scrubber: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-  details: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+  details: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

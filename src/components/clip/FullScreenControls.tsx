@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
   },
   panel: {
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,

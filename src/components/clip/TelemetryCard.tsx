@@ -9,16 +9,19 @@ import { spacing } from '../../theme';
 import type { Clip } from '../../types/footage';
 import type { MapContent } from '../../types/map';
 import { getClipFigures, type TimedSample } from '../../utils/clipFigures';
+import { joinQuantity } from '../../utils/formatter';
 import { getBounds } from '../../utils/geo';
 import { AppMap } from '../map/AppMap';
-import { Card, EmptyState, StatRow } from '../ui';
+import { Card, EmptyState, QuantityText, type Stat, Text } from '../ui';
 
-const MAP_PADDING = { top: 24, right: 28, bottom: 28, left: 28 };
+const MAP_PADDING = { top: 20, right: 28, bottom: 24, left: 28 };
 
 interface TelemetryCardProps {
   clip: Clip;
   samples: TimedSample[];
   store: PlaybackController['store'];
+  /** Puts smaller figures above the map, where they are in view without scrolling. */
+  isCompact: boolean;
 }
 
 function getTraceContent(samples: TimedSample[]): MapContent | null {
@@ -30,13 +33,18 @@ function getTraceContent(samples: TimedSample[]): MapContent | null {
 }
 
 /** The map marker and the figures of the frame on screen. */
-export function TelemetryCard({ clip, samples, store }: TelemetryCardProps): ReactElement {
+export function TelemetryCard({
+  clip,
+  samples,
+  store,
+  isCompact,
+}: TelemetryCardProps): ReactElement {
   const { units } = useFormatter();
   const trace = useMemo(() => getTraceContent(samples), [samples]);
   const positionS = useStore(store, (state) => state.positionS);
   const { sample, speed, heading, time } = getClipFigures(clip, samples, positionS, units);
   return (
-    <Card padding="none" style={styles.card}>
+    <Card padding="none" style={[styles.card, isCompact && styles.compactCard]}>
       <View style={styles.map}>
         {trace ? (
           <AppMap
@@ -50,21 +58,38 @@ export function TelemetryCard({ clip, samples, store }: TelemetryCardProps): Rea
           <EmptyState isCompact icon="location-outline" {...strings.clip.noTelemetry} />
         )}
       </View>
-      <View style={styles.figures}>
-        <StatRow
-          stats={[
-            { label: strings.clip.speed, quantity: speed },
-            { label: strings.clip.heading, quantity: heading },
-            { label: strings.clip.time, quantity: time },
-          ]}
-        />
+      <View style={[styles.figures, isCompact && styles.compactFigures]}>
+        <Figure label={strings.clip.speed} quantity={speed} isCompact={isCompact} />
+        <Figure label={strings.clip.heading} quantity={heading} isCompact={isCompact} />
+        <Figure label={strings.clip.time} quantity={time} isCompact={isCompact} />
       </View>
     </Card>
   );
 }
 
+/** Has a fixed width, so that the row holds still while the values change. */
+function Figure({ label, quantity, isCompact }: Stat & { isCompact: boolean }): ReactElement {
+  return (
+    <View accessible aria-label={`${label} ${joinQuantity(quantity)}`} style={styles.figure}>
+      <QuantityText
+        quantity={quantity}
+        variant={isCompact ? 'headline' : 'figure'}
+        unitVariant={isCompact ? 'caption' : 'label'}
+      />
+      {!isCompact && (
+        <Text variant="caption" color="textSubtle">
+          {label}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  map: { flexGrow: 1, justifyContent: 'center', minHeight: 120 },
-  figures: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  compactCard: { flexDirection: 'column-reverse' },
+  map: { flexGrow: 1, justifyContent: 'center', minHeight: 84 },
+  figures: { flexDirection: 'row', paddingLeft: spacing.lg, paddingVertical: spacing.md },
+  compactFigures: { paddingVertical: spacing.sm },
+  figure: { flex: 1 },
 });

@@ -64,7 +64,7 @@ export function ClipThumbnail({
               <Icon name="lock-closed" size={13} color="onWarning" />
             </View>
           )}
-          {isSelecting && isSaved && <SelectionMark isSelected={isSelected} />}
+          {isSelecting && isSaved && <SelectionMark isSelected={isSelected} isOnVideo />}
         </View>
         <View style={[styles.pill, { backgroundColor: colors.videoScrim }]}>
           {isLive && <Icon name="ellipse" size={9} color="recordingOnVideo" />}
@@ -91,9 +91,7 @@ function ThumbnailImage({ clip }: { clip: Clip }): ReactElement {
   const uri = useServices().library.getThumbnailUri(clip);
   const [failedUri, setFailedUri] = useState<string | null>(null);
   if (uri && uri !== failedUri) {
-    return (
-      <Image source={{ uri }} style={StyleSheet.absoluteFill} onError={() => setFailedUri(uri)} />
-    );
+    return <Image source={{ uri }} style={styles.image} onError={() => setFailedUri(uri)} />;
   }
   const icon = clip.recovery === 'unreadable' ? 'warning-outline' : 'videocam-outline';
   return (
@@ -103,11 +101,19 @@ function ThumbnailImage({ clip }: { clip: Clip }): ReactElement {
   );
 }
 
-export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactElement {
+interface SelectionMarkProps {
+  isSelected: boolean;
+  isOnVideo?: boolean;
+}
+
+export function SelectionMark({ isSelected, isOnVideo }: SelectionMarkProps): ReactElement {
   const { colors } = useTheme();
+  const emptyFill = isOnVideo
+    ? { backgroundColor: colors.shadow, borderColor: colors.onVideo }
+    : { borderColor: colors.textSubtle };
   const fill = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.onPrimary }
-    : { backgroundColor: colors.surface, borderColor: colors.textSubtle };
+    : emptyFill;
   return (
     <View style={[styles.circle, styles.selectionMark, fill]}>
       {isSelected && <Icon name="checkmark" size={15} color="onPrimary" />}
@@ -118,6 +124,8 @@ export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactEle
 const styles = StyleSheet.create({
   clip: { width: THUMBNAIL_WIDTH, gap: 6 },
   frame: { aspectRatio: 16 / 9, borderRadius: radius.tile, overflow: 'hidden' },
+  // Crops the burned-in overlay, which is unreadable at this size.
+  image: { ...StyleSheet.absoluteFill, bottom: '-14%' },
   placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingBottom: 10 },
   selectionRing: { ...StyleSheet.absoluteFill, borderWidth: 3, borderRadius: radius.tile },
   badges: { position: 'absolute', top: 5, left: 5, right: 5, flexDirection: 'row' },

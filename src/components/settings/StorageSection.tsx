@@ -21,7 +21,7 @@ const MINUTE_STEP = 5;
 function formatEstimate(durationS: number): string {
   const minutes = Math.round(durationS / 60 / MINUTE_STEP) * MINUTE_STEP;
   const { units } = strings.common;
-  if (minutes < MIN_MINUTES_AS_HOURS) return `${minutes} ${units.minutes}`;
+  if (minutes < MIN_MINUTES_AS_HOURS && minutes !== 60) return `${minutes} ${units.minutes}`;
   return `${Math.round(durationS / 3600)} ${units.hours}`;
 }
 

@@ -37,5 +37,5 @@ export function TripMap({ trace }: { trace: LatLon[][] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 188, justifyContent: 'center' },
+  card: { flexGrow: 1, minHeight: 188, justifyContent: 'center' },
 });

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
+import { useFootageLinks } from '../../hooks/useFootageLinks';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useOpenTab } from '../../hooks/useOpenTab';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { strings } from '../../i18n';
 import { spacing } from '../../theme';
 import type { LatLon } from '../../types/geo';
@@ -30,6 +31,7 @@ interface TripOverviewProps {
 export function TripOverview({ detail, trace, isSummary }: TripOverviewProps): ReactElement {
   const { trip, clips, gaps } = detail;
   const formatter = useFormatter();
+  const isLandscape = useIsLandscape();
   const recordedS = clips.reduce((sum, clip) => sum + clip.durationS, 0);
   const hasDistance = trace.length > 0 || trip.distanceM > 0;
   const stats = [
@@ -51,7 +53,7 @@ export function TripOverview({ detail, trace, isSummary }: TripOverviewProps): R
     <View style={styles.overview}>
       {isSummary && <SummaryHeading detail={detail} />}
       <StopNotice detail={detail} />
-      <TripMap trace={trace} />
+      {!isLandscape && <TripMap trace={trace} />}
       <Card>
         <StatRow stats={stats} />
       </Card>
@@ -76,8 +78,17 @@ export function useTripDateLine(detail: TripDetail): string {
 function SummaryHeading({ detail }: { detail: TripDetail }): ReactElement {
   return (
     <View style={styles.heading}>
-      <Badge tone="success" icon="checkmark-circle" label={strings.trip.saved} />
-      <Text variant="figure" role="heading" numberOfLines={3} style={styles.title}>
+      <View style={styles.badges}>
+        <Badge tone="success" icon="checkmark-circle" label={strings.trip.saved} />
+        {detail.gaps.length > 0 && (
+          <Badge
+            tone="warning"
+            icon="alert-circle"
+            label={strings.trip.gapCount(detail.gaps.length)}
+          />
+        )}
+      </View>
+      <Text variant="figure" role="heading" numberOfLines={2} style={styles.title}>
         {getTripTitle(detail)}
       </Text>
       <Text color="textSubtle">{useTripDateLine(detail)}</Text>
@@ -86,7 +97,7 @@ function SummaryHeading({ detail }: { detail: TripDetail }): ReactElement {
 }
 
 function StopNotice({ detail }: { detail: TripDetail }): ReactElement | null {
-  const openTab = useOpenTab();
+  const { openLibrary } = useFootageLinks();
   const status = getTripStatus(detail.trip);
   if (status === null || status === 'recording') return null;
   if (status === 'interrupted') return <Banner icon="alert-circle" {...strings.trip.interrupted} />;
@@ -94,7 +105,7 @@ function StopNotice({ detail }: { detail: TripDetail }): ReactElement | null {
     <Banner
       icon="server"
       {...strings.recording.notices[status]}
-      action={{ label: strings.trip.manageStorage, onPress: () => openTab('/settings') }}
+      action={{ label: strings.library.open, onPress: openLibrary }}
     />
   );
 }
@@ -102,6 +113,7 @@ function StopNotice({ detail }: { detail: TripDetail }): ReactElement | null {
 const styles = StyleSheet.create({
   overview: { gap: spacing.md },
   heading: { alignItems: 'flex-start', gap: spacing.xs, paddingTop: spacing.sm },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   title: { marginTop: spacing.sm, fontSize: 28, lineHeight: 34 },
   clips: { gap: spacing.sm, paddingTop: spacing.xs },
   fullWidth: { marginHorizontal: -spacing.lg },

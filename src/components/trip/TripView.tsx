@@ -5,6 +5,7 @@ import { areAllLocked, useFootageActions } from '../../hooks/useFootageActions';
 import { useFootageLinks } from '../../hooks/useFootageLinks';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useGoBack } from '../../hooks/useGoBack';
+import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { useTripTrace } from '../../hooks/useTripDetail';
 import { strings } from '../../i18n';
 import { spacing } from '../../theme';
@@ -15,6 +16,7 @@ import { joinQuantity } from '../../utils/formatter';
 import { DeleteClipsDialog } from '../library/DeleteClipsDialog';
 import { Button, ButtonRow, Card, Divider, ListRow, Screen, Spinner, StackHeader } from '../ui';
 import { EventRow } from './EventRow';
+import { TripMap } from './TripMap';
 import { TripOverview, useTripDateLine } from './TripOverview';
 
 type TimelineEntry = TripEvent | TripGap;
@@ -33,6 +35,7 @@ export function TripView({ detail, isSummary }: TripViewProps): ReactElement {
   const { trip, clips, events, gaps } = detail;
   const trace = useTripTrace(detail);
   const dateLine = useTripDateLine(detail);
+  const isLandscape = useIsLandscape();
   const goBack = useGoBack();
   const { openClip } = useFootageLinks();
   const { toggleLock } = useFootageActions();
@@ -40,41 +43,52 @@ export function TripView({ detail, isSummary }: TripViewProps): ReactElement {
   return (
     <Screen>
       {!isSummary && <StackHeader title={getTripTitle(detail)} subtitle={dateLine} />}
-      <FlatList
-        data={timeline}
-        keyExtractor={(entry) => ('kind' in entry ? entry.id : entry.startedAt)}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={<TripOverview detail={detail} trace={trace} isSummary={isSummary} />}
-        renderItem={({ item: entry }) => (
-          <Card padding="rows" style={styles.card}>
-            {'kind' in entry ? (
-              <EventRow event={entry} clips={clips} />
-            ) : (
-              <GapRow gap={entry} clip={clips[0]} />
-            )}
-          </Card>
+      <View style={styles.body}>
+        {isLandscape && (
+          <View style={styles.sideMap}>
+            <TripMap trace={trace} />
+          </View>
         )}
-        ListFooterComponent={
-          <TripOptions
-            detail={detail}
-            canExport={trace.length > 0}
-            canDelete={trip.endedAt !== null}
+        <View style={styles.main}>
+          <FlatList
+            data={timeline}
+            keyExtractor={(entry) => ('kind' in entry ? entry.id : entry.startedAt)}
+            contentContainerStyle={styles.content}
+            ListHeaderComponent={
+              <TripOverview detail={detail} trace={trace} isSummary={isSummary} />
+            }
+            renderItem={({ item: entry }) => (
+              <Card padding="rows" style={styles.card}>
+                {'kind' in entry ? (
+                  <EventRow event={entry} clips={clips} />
+                ) : (
+                  <GapRow gap={entry} clip={clips[0]} />
+                )}
+              </Card>
+            )}
+            ListFooterComponent={
+              <TripOptions
+                detail={detail}
+                canExport={trace.length > 0}
+                canDelete={trip.endedAt !== null}
+              />
+            }
           />
-        }
-      />
-      <View style={styles.footer}>
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            label={areAllLocked(clips) ? strings.trip.unlock : strings.trip.lock}
-            onPress={() => toggleLock(clips)}
-          />
-          {isSummary ? (
-            <Button label={strings.common.done} onPress={goBack} />
-          ) : (
-            <Button icon="play" label={strings.trip.play} onPress={() => openClip(clips[0])} />
-          )}
-        </ButtonRow>
+          <View style={styles.footer}>
+            <ButtonRow>
+              <Button
+                variant="secondary"
+                label={areAllLocked(clips) ? strings.trip.unlock : strings.trip.lock}
+                onPress={() => toggleLock(clips)}
+              />
+              {isSummary ? (
+                <Button label={strings.common.done} onPress={goBack} />
+              ) : (
+                <Button icon="play" label={strings.trip.play} onPress={() => openClip(clips[0])} />
+              )}
+            </ButtonRow>
+          </View>
+        </View>
       </View>
     </Screen>
   );
@@ -141,6 +155,9 @@ function TripOptions({ detail, canExport, canDelete }: TripOptionsProps): ReactE
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1, flexDirection: 'row' },
+  sideMap: { width: '40%', paddingLeft: spacing.lg, paddingVertical: spacing.sm },
+  main: { flex: 1 },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   card: { marginTop: spacing.md },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },

@@ -8,9 +8,11 @@ interface PermissionText {
 }
 
 export const onboarding = {
-  headline: 'Every turn guided.',
-  headlineAccent: 'Every drive on video.',
-  promise: 'No account and no cloud. Your recordings stay on this phone.',
+  welcome: {
+    headline: 'Every turn guided.',
+    headlineAccent: 'Every drive on video.',
+    detail: 'No account and no cloud. Your recordings stay on this phone.',
+  },
   continue: 'Continue',
   notNow: 'Not now',
   finish: 'Get started',
@@ -33,7 +35,7 @@ export const onboarding = {
     },
     backgroundLocation: {
       title: 'Location “Always”',
-      purpose: 'Keeps directions and speed going off screen, only during a drive',
+      purpose: 'Directions and speed off screen, only during a drive',
       whenDenied: 'Off: directions and speed may pause off screen',
     },
     notifications: {
@@ -55,8 +57,8 @@ export const onboarding = {
   allowInSettings: (title: string): string => `Allow ${title} in phone settings`,
 
   background: {
-    title: 'When Wayreel is',
-    titleAccent: 'off screen',
+    headline: 'When Wayreel is',
+    headlineAccent: 'off screen',
     iphone: {
       title: 'iPhone stops recording',
       subtitle:
@@ -78,7 +80,7 @@ export const onboarding = {
     title: 'Aim your camera',
     camera: 'Camera to aim',
     tips: {
-      rear: 'Mount the phone, then tilt it until the horizon meets the line and your lane is centred.',
+      rear: 'Mount the phone, then tilt it until the horizon meets the line and your lane is in the middle.',
       front: 'Mount the phone, then turn it until the seats you want to record are in view.',
     },
     notRecording: 'Not recording',

@@ -26,7 +26,6 @@ export const trip = {
     title: 'Recording was interrupted',
     detail: 'Everything recorded before the camera stopped is saved.',
   },
-  manageStorage: 'Manage storage',
   noLocation: {
     title: 'No location for this trip',
     detail: 'The video is saved, but without a track or speed.',

@@ -1,69 +1,82 @@
-import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { useIsLandscape } from '../../hooks/useIsLandscape';
-import { WELCOME_PERMISSIONS } from '../../hooks/useOnboarding';
-import { strings } from '../../i18n';
-import { spacing } from '../../theme';
-import { Button, Text } from '../ui';
-import { PermissionList } from './PermissionList';
+import { radius, spacing } from '../../theme';
+import { Text } from '../ui';
 import { RoadScene } from './RoadScene';
 
 const FADE_HEIGHT = 110;
+const MIN_LARGE_TITLE_WIDTH = 360;
 
-interface WelcomeStepProps {
-  isRequesting: boolean;
-  onContinue: () => void;
+interface ScenePageProps {
+  headline: string;
+  /** The second line of the headline. */
+  headlineAccent: string;
+  detail?: string;
+  children: ReactNode;
 }
 
-/** The button scrolls with the page, so that each permission is seen before it is requested. */
-export function WelcomeStep({ isRequesting, onContinue }: WelcomeStepProps): ReactElement {
-  const { colors } = useTheme();
+/** Buttons scroll with the page, so that each permission is seen before it is requested. */
+export function ScenePage({
+  headline,
+  headlineAccent,
+  detail,
+  children,
+}: ScenePageProps): ReactElement {
+  const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
-  const text = strings.onboarding;
+  const variant = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH ? 'figure' : 'largeTitle';
   const contentInsets = {
     paddingTop: isLandscape ? insets.top + spacing.xl : 0,
     paddingRight: insets.right + spacing.lg,
     paddingBottom: insets.bottom + spacing.sm,
   };
+  // The dusk scene blends into the dark background only. On the light one it is a card.
+  const hero = scheme === 'dark' ? <FadingScene /> : <SceneCard />;
   return (
     <View style={[styles.screen, { backgroundColor: colors.background }]}>
-      <StatusBar style="light" />
       {isLandscape && (
         <View style={styles.sideScene} aria-hidden>
           <RoadScene />
         </View>
       )}
       <ScrollView bounces={false} style={styles.page} contentContainerStyle={styles.scrollContent}>
-        {!isLandscape && <Hero />}
+        {!isLandscape && hero}
         <View style={[styles.content, contentInsets]}>
           <View style={styles.text}>
-            <Text variant="largeTitle" role="heading">
-              {text.headline}
-              {'\n'}
-              <Text variant="largeTitle" color="primaryText">
-                {text.headlineAccent}
+            <Text variant={variant} role="heading">
+              {`${headline}\n`}
+              <Text variant={variant} color="primaryText">
+                {headlineAccent}
               </Text>
             </Text>
-            <Text color="textSubtle">{text.promise}</Text>
+            {detail !== undefined && <Text color="textSubtle">{detail}</Text>}
           </View>
-          <PermissionList names={WELCOME_PERMISSIONS} />
-          <Button label={text.continue} isBusy={isRequesting} onPress={onContinue} />
+          {children}
         </View>
       </ScrollView>
     </View>
   );
 }
 
-function Hero(): ReactElement {
+function SceneCard(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.sceneCard, { marginTop: insets.top + spacing.sm }]} aria-hidden>
+      <RoadScene />
+    </View>
+  );
+}
+
+function FadingScene(): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={styles.hero} aria-hidden>
+    <View style={styles.fadingScene} aria-hidden>
       <RoadScene />
       <Svg width="100%" height={FADE_HEIGHT} style={styles.fade}>
         <Defs>
@@ -84,8 +97,15 @@ const styles = StyleSheet.create({
   sideScene: { width: '42%', marginRight: spacing.sm },
   page: { flex: 1 },
   scrollContent: { flexGrow: 1 },
-  hero: { flexGrow: 1, minHeight: 220, marginBottom: -spacing.lg },
+  sceneCard: {
+    flexGrow: 1,
+    minHeight: 100,
+    margin: spacing.lg,
+    borderRadius: radius.sheet,
+    overflow: 'hidden',
+  },
+  fadingScene: { flexGrow: 1, minHeight: 170, marginBottom: -spacing.lg },
   fade: { position: 'absolute', bottom: -1 },
-  content: { gap: spacing.lg + spacing.xs, paddingLeft: spacing.lg },
+  content: { gap: spacing.lg, paddingLeft: spacing.lg },
   text: { gap: spacing.sm },
 });
