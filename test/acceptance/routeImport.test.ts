@@ -109,6 +109,15 @@ describe('importing a route', () => {
     expect(routes.getRouteDetail(routeId).displaySegments[0].length).toBeLessThanOrEqual(5000);
   });
 
+  it('keeps all of 200 segments in the outline', async () => {
+    const { routeImport, getStoredRoutes } = await setUp();
+    const laps = Array.from({ length: 200 }, (_, index) =>
+      formatTrack('Lap', createNorthboundPoints(5, 40 + index * 0.005)),
+    );
+    await routeImport.importFile(createFile('laps.gpx', formatGpx(...laps)));
+    expect(getStoredRoutes()[0].outline).toHaveLength(200);
+  });
+
   it('imports the picked file', async () => {
     const { routeImport } = await setUp({ pickFile: async () => TRACK_FILE });
     expect((await routeImport.importPickedFile()).outcome).toBe('imported');

@@ -3,6 +3,7 @@ const RELATIVE_DAY = /^(Today|Yesterday)$/;
 export const routes = {
   title: 'Routes',
   import: 'Import',
+  unnamed: 'Imported route',
   empty: {
     title: 'No routes yet — import a GPX or TCX file.',
     detail: 'Pick one from your files, or open one in another app and choose Wayreel.',

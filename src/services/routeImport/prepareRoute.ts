@@ -1,3 +1,4 @@
+import { strings } from '../../i18n';
 import type { RouteListItem } from '../../types/route';
 import { getBounds } from '../../utils/geo';
 import { countPoints, simplifySegmentsInSteps } from '../../utils/simplifyLine';
@@ -8,7 +9,8 @@ import { measureRoute } from './measureRoute';
 import { parseRouteFile } from './parseRouteFile';
 
 const MAX_DISPLAY_POINT_COUNT = 5000;
-const MAX_OUTLINE_POINT_COUNT = 150;
+const OUTLINE_CORNER_COUNT = 150;
+const MAX_OUTLINE_POINT_COUNT = 1000;
 
 export interface PreparedRoute {
   route: Omit<RouteListItem, 'id' | 'importedAt'>;
@@ -23,13 +25,18 @@ export function* prepareRoute(
   const { segments, embeddedName, skippedPointCount, ...kind } = yield* parseRouteFile(bytes);
   const { elevationProfile, ...measurements } = yield* measureRoute(segments);
   const displaySegments = yield* simplifySegmentsInSteps(segments, MAX_DISPLAY_POINT_COUNT);
-  const outline = yield* simplifySegmentsInSteps(displaySegments, MAX_OUTLINE_POINT_COUNT);
+  // Each segment needs its two ends, and an activity has a segment for every lap.
+  const outlinePointCount = Math.min(
+    MAX_OUTLINE_POINT_COUNT,
+    OUTLINE_CORNER_COUNT + 2 * segments.length,
+  );
+  const outline = yield* simplifySegmentsInSteps(displaySegments, outlinePointCount);
   const fileBaseName = fileName.replace(/(.)\.(?:gpx|tcx)(?:\.(?:xml|txt))?$/i, '$1');
   return {
     route: {
       ...kind,
       ...measurements,
-      name: embeddedName || normalizeRouteName(fileBaseName),
+      name: embeddedName || normalizeRouteName(fileBaseName) || strings.routes.unnamed,
       pointCount: countPoints(segments),
       bounds: getBounds(displaySegments.flat()),
       outline: outline.map((segment) => segment.map(({ lat, lon }) => ({ lat, lon }))),
