@@ -37,10 +37,10 @@ function fillPath(
 export function drawCabinScene(context: CanvasRenderingContext2D, scene: SceneState): void {
   drawRoadScene(context, { ...scene, odometerM: 1e7 - scene.odometerM });
   fillPath(context, BODY + WINDOWS, '#1B1E30');
-  fillPath(context, SEAT, '#343957', 270);
-  fillPath(context, SEAT, '#343957', 594);
+  fillPath(context, SEAT, '#343957', 190);
+  fillPath(context, SEAT, '#343957', 470);
   const bounce = Math.sin(scene.odometerM / 5) * 2 + 2;
   for (const [path, color] of DRIVER_PARTS) {
-    fillPath(context, path, color, 594 + scene.curvature * 8, bounce);
+    fillPath(context, path, color, 470 + scene.curvature * 8, bounce);
   }
 }

@@ -1,5 +1,5 @@
 import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../contexts/ServicesContext';
@@ -14,17 +14,20 @@ interface RoutePreviewModel extends RoutePreviewState {
 
 /** The shared preview. Leaving the screen closes it, and closing it elsewhere leaves the screen. */
 export function useRoutePreview(): RoutePreviewModel {
-  const { routePreview } = useServices();
+  const { drive, routePreview } = useServices();
   const { startDrive, isStarting } = useStartDrive();
   const router = useRouter();
   const state = useStore(routePreview.store);
   const { destination, routes, selectedIndex } = state;
+  const [initialStartCount] = useState(drive.store.getState().startCount);
 
   useEffect(() => routePreview.closePreview, [routePreview]);
   useFocusEffect(
     useCallback(() => {
-      if (!destination) router.dismissTo('/');
-    }, [destination, router]),
+      // Starting a drive also closes the preview, and then Drive is already opening.
+      const hasDriveStarted = drive.store.getState().startCount !== initialStartCount;
+      if (!destination && !hasDriveStarted) router.dismissTo('/');
+    }, [destination, drive, initialStartCount, router]),
   );
 
   return {

@@ -7,7 +7,7 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { strings } from '../../i18n';
 import { spacing, touchSize } from '../../theme';
-import { IconButton } from '../ui';
+import { Chip, IconButton } from '../ui';
 
 interface DriveToolbarProps {
   isGuiding: boolean;
@@ -22,7 +22,8 @@ export function DriveToolbar({ isGuiding, isVertical }: DriveToolbarProps): Reac
   const voiceOn = useStore(settings.store, (state) => state.voiceOn);
   const button = { variant: 'floating', size: touchSize.driving } as const;
   return (
-    <View style={[styles.toolbar, !isVertical && styles.row]}>
+    <View style={[styles.toolbar, !(isVertical && isGuiding) && styles.row]}>
+      <IconButton {...button} icon="chevron-down" label={strings.drive.minimize} onPress={goBack} />
       {isGuiding ? (
         <IconButton
           {...button}
@@ -31,14 +32,13 @@ export function DriveToolbar({ isGuiding, isVertical }: DriveToolbarProps): Reac
           onPress={() => settings.updateSettings({ voiceOn: !voiceOn })}
         />
       ) : (
-        <IconButton
-          {...button}
+        <Chip
           icon="search"
           label={strings.plan.whereTo}
+          isLarge
           onPress={() => openTab('/?search=1')}
         />
       )}
-      <IconButton {...button} icon="chevron-down" label={strings.drive.minimize} onPress={goBack} />
     </View>
   );
 }

@@ -52,6 +52,10 @@ export function MapStatusBanner(): ReactElement | null {
           label: text.resume.action,
           onPress: () => startDrive({ target: 'resume', shouldRecord: true }),
         }}
+        alternativeAction={{
+          label: strings.drive.navigateOnly,
+          onPress: () => startDrive({ target: 'resume', shouldRecord: false }),
+        }}
         onDismiss={guidance.discardResumeOffer}
         isFloating
       />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { strings } from '../../i18n';
 import { radius, spacing } from '../../theme';
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
@@ -17,6 +18,8 @@ export interface BannerProps {
   detail?: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  /** Stands beside `action`, which then becomes the primary button. */
+  alternativeAction?: { label: string; onPress: () => void };
   onDismiss?: () => void;
   /** Adds a shadow, for use over a map or video. */
   isFloating?: boolean;
@@ -28,6 +31,7 @@ export function Banner({
   detail,
   tone = 'warning',
   action,
+  alternativeAction,
   onDismiss,
   isFloating = false,
 }: BannerProps): ReactElement {
@@ -54,7 +58,12 @@ export function Banner({
           />
         )}
       </View>
-      {action && <Button variant="secondary" size="medium" {...action} />}
+      {action && (
+        <ButtonRow>
+          {alternativeAction && <Button variant="secondary" size="medium" {...alternativeAction} />}
+          <Button variant={alternativeAction ? 'primary' : 'secondary'} size="medium" {...action} />
+        </ButtonRow>
+      )}
     </View>
   );
 }

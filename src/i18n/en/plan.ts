@@ -33,9 +33,9 @@ export const plan = {
   },
   allowLocation: 'Allow location',
   resume: {
-    title: 'Resume your drive?',
-    detail: (name: string): string => `Wayreel closed while guiding you: ${name}`,
-    action: 'Resume and record',
+    title: 'Continue your drive?',
+    detail: (name: string): string => `${name}. Resume also starts recording.`,
+    action: 'Resume',
   },
   recents: {
     title: 'Recent searches',
