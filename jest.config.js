@@ -1,15 +1,35 @@
-const expoPreset = require('jest-expo/jest-preset');
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/jest-preset');
 
 // Jest transforms these packages because they publish ES modules only.
 const ESM_PACKAGES = ['@exodus/bytes', 'encoding-sniffer', 'cheap-ruler', 'flatbush', 'flatqueue'];
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
+
+function createProject(displayName, preset, testMatch) {
+  // Watch plugins are not a project option.
+  const { watchPlugins, ...projectPreset } = preset;
+  const [transformer, babelOptions] = preset.transform[SCRIPT_PATTERN];
+  const plugins = [require.resolve('./test/phone/requireContextPlugin')];
+  return {
+    ...projectPreset,
+    displayName,
+    testMatch,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/screens/setUpJest.tsx'],
+    transform: {
+      ...preset.transform,
+      [SCRIPT_PATTERN]: [transformer, { ...babelOptions, plugins }],
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
+    ),
+  };
+}
 
 module.exports = {
-  preset: 'jest-expo',
-  testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
-  resolver: 'react-native-worklets/jest/resolver.js',
-  setupFilesAfterEnv: ['<rootDir>/test/screens/setUpJest.tsx'],
-  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
-  ),
+  projects: [
+    createProject('iOS', iosPreset, ['<rootDir>/{src,test}/**/*.test.tsx']),
+    createProject('Android', androidPreset, ['<rootDir>/test/phone/**/*.test.tsx']),
+  ],
   testTimeout: 60_000,
 };
