@@ -6,18 +6,19 @@ import type { Observation, RouteMatch } from './routeMatch';
 const PARKING_RADIUS_M = 45;
 /** Where a route's own distance exceeds the length of its line by this ratio, it is jitter. */
 const MIN_JITTER_RATIO = 1.2;
+const JITTER_RADIUS_M = 70;
 
 /** Grows with speed, since the last fix before the end can be a second's travel from it. */
 function getArrivalRadiusM(speedMps: number): number {
   return clamp(22 + 0.6 * speedMps, 28, 38);
 }
 
-/** Whether the line stays within the parking radius of its end from `pathM` on. */
-function isRestNearEnd(line: RouteLine, pathM: number): boolean {
+/** Whether the line stays within `radiusM` of its end from `pathM` on. */
+function isRestWithin(line: RouteLine, pathM: number, radiusM: number): boolean {
   const end = line.vertices[line.vertices.length - 1];
   const edgeIndex = getEdgeIndex(line, pathM);
   for (let index = line.vertices.length - 2; index > edgeIndex; index -= 1) {
-    if (getDistanceM(line.vertices[index], end) > PARKING_RADIUS_M) return false;
+    if (getDistanceM(line.vertices[index], end) > radiusM) return false;
   }
   return true;
 }
@@ -37,7 +38,9 @@ export function hasArrived(
   }
   // A recording often ends by winding about the spot where its rider stopped.
   const remainingRouteM = line.routeLengthM - getRouteDistanceM(line, match.pathM);
-  const isJitter = remainingRouteM > MIN_JITTER_RATIO * remainingM;
-  const isRestNegligible = isJitter || motion.isStanding || remainingM <= PARKING_RADIUS_M;
-  return isRestNegligible && isRestNearEnd(line, match.pathM);
+  if (remainingRouteM > MIN_JITTER_RATIO * remainingM) {
+    return isRestWithin(line, match.pathM, JITTER_RADIUS_M);
+  }
+  const isRestNegligible = motion.isStanding || remainingM <= PARKING_RADIUS_M;
+  return isRestNegligible && isRestWithin(line, match.pathM, PARKING_RADIUS_M);
 }

@@ -69,3 +69,11 @@ export function estimateMotion(fixes: LocationFix[]): Motion {
     isHeadingMeasured: measuredHeadingDeg !== null,
   };
 }
+
+/** The speed at the last of `fixes` or, if it has none, the mean speed from the first to it. */
+export function getSustainedSpeedMps(fixes: LocationFix[]): number {
+  const first = fixes[0];
+  const last = fixes[fixes.length - 1];
+  const durationS = (last.timestampMs - first.timestampMs) / 1000;
+  return last.speedMps ?? (durationS > 0 ? getDistanceM(first, last) / durationS : 0);
+}

@@ -9,7 +9,7 @@ import {
   OFF_ROUTE_DISTANCE_M,
 } from './deviation';
 import { isFixUsable } from './fixQuality';
-import { appendFix, estimateMotion, type Motion } from './motion';
+import { appendFix, estimateMotion, getSustainedSpeedMps, type Motion } from './motion';
 import { findNearestPathAheadM, findProjections } from './projection';
 import { isRoundTrip, type RouteLine } from './routeLine';
 import {
@@ -78,7 +78,8 @@ function observeFix(line: RouteLine, progress: RouteProgress, fixes: LocationFix
   const isAfterOutage = elapsedS * 1000 > OUTAGE_DURATION_MS;
   let stepM = motion.speedMps * elapsedS;
   if (isAfterOutage) {
-    const speedMps = (progress.motion.speedMps + (fix.speedMps ?? progress.motion.speedMps)) / 2;
+    const entrySpeedMps = getSustainedSpeedMps(progress.fixes);
+    const speedMps = (entrySpeedMps + (fix.speedMps ?? entrySpeedMps)) / 2;
     const predictedM = elapsedS <= MAX_PREDICTED_OUTAGE_S ? speedMps * elapsedS : 0;
     stepM = Math.max(predictedM, getDistanceM(progress.fixes[progress.fixes.length - 1], fix));
   }
