@@ -9,8 +9,14 @@ export function openSqlJsDatabase(sqlJs: SqlJsStatic, fileBytes: Uint8Array): Re
     selectRows<Row>(sql: string, parameters: SqlValue[] = []): Row[] {
       const statement = database.prepare(sql, parameters);
       try {
+        // getAsObject would decode the column names again for every row.
+        const columnNames = statement.getColumnNames();
         const rows: Row[] = [];
-        while (statement.step()) rows.push(statement.getAsObject() as Row);
+        while (statement.step()) {
+          const row: Record<string, SqlValue> = {};
+          statement.get().forEach((value, index) => (row[columnNames[index]] = value));
+          rows.push(row as Row);
+        }
         return rows;
       } finally {
         statement.free();

@@ -7,7 +7,6 @@ import { guidance } from './en/guidance';
 import { library } from './en/library';
 import { map } from './en/map';
 import { onboarding } from './en/onboarding';
-import { places } from './en/places';
 import { plan } from './en/plan';
 import { recording } from './en/recording';
 import { regions } from './en/regions';
@@ -27,7 +26,6 @@ export const strings = {
   library,
   map,
   onboarding,
-  places,
   plan,
   recording,
   regions,

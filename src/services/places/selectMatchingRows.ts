@@ -110,13 +110,11 @@ export function selectMatchingRows(
   let rows: RankedRow[] = [];
   for (const { entryCount, getSql, parameters } of queries) {
     for (const candidates of splitIntoBatches(tiles, entryCount)) {
-      const maxCost = rows[MAX_TEXT_RESULT_COUNT - 1]?.cost ?? Infinity;
+      const maxCost = rows[MAX_TEXT_RESULT_COUNT - 1]?.cost ?? Number.MAX_VALUE;
       const batch = candidates.filter((tile) => tile.minCost < maxCost);
       if (batch.length === 0) break;
-      const batchRows = database.selectRows<RankedRow>(
-        getSql(batch.map(({ id }) => id)),
-        parameters,
-      );
+      const tileIds = batch.length === tiles.length ? 'all' : batch.map(({ id }) => id);
+      const batchRows = database.selectRows<RankedRow>(getSql(tileIds, maxCost), parameters);
       rows = sortByCost([...rows, ...batchRows]).slice(0, MAX_TEXT_RESULT_COUNT);
     }
   }

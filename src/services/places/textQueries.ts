@@ -32,9 +32,9 @@ export interface RankedRow extends PlaceRow {
   cost: number;
 }
 
-/** Selects the best `RankedRow`s of some tiles. */
+/** Selects the best `RankedRow`s of some tiles that cost less than `maxCost`. */
 export interface TextQuery {
-  getSql(tileIds: number[]): string;
+  getSql(tileIds: number[] | 'all', maxCost: number): string;
   parameters: SqlValue[];
 }
 
@@ -73,16 +73,16 @@ function createQuery(
   return {
     parameters,
     // LIMIT -1 keeps SQLite from inlining the subquery, which would evaluate `factor` three times.
-    getSql: (tileIds) => `
+    getSql: (tileIds, maxCost) => `
       SELECT name, category, address, lat, lon, factor, baseCost * factor * factor AS cost FROM (
         SELECT ${columns}, ${factor} AS factor,
           ${squaredDistance} / (prominence * prominence) AS baseCost
         FROM places AS place ${join}
         WHERE place.id IN (
           SELECT place_id FROM place_words
-          WHERE tile_id IN (${tileIds.join()}) AND ${wordCondition} AND field <= ${lastField})
+          WHERE tile_id IN (${tileIds === 'all' ? 'SELECT id FROM place_tiles' : tileIds.join()}) AND ${wordCondition} AND field <= ${lastField})
         AND ${condition} LIMIT -1)
-      ORDER BY cost LIMIT ${MAX_TEXT_RESULT_COUNT}`,
+      WHERE cost < ${maxCost} ORDER BY cost LIMIT ${MAX_TEXT_RESULT_COUNT}`,
   };
 }
 
