@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useServices } from '../contexts/ServicesContext';
-import { listResolutions, selectClipFormat } from '../services/recording/clipFormat';
+import { listResolutions, selectDefaultFormat } from '../services/recording/clipFormat';
 import { type Camera, CAMERAS, FRAME_RATES, type Resolution, RESOLUTIONS } from '../types/settings';
 
 type FrameRate = (typeof FRAME_RATES)[number];
@@ -20,14 +20,7 @@ export function useVideoFormat(): VideoFormat {
   const services = useServices();
   const settings = useStore(services.settings.store);
   const capabilities = useStore(services.recording.store, (state) => state.capabilities);
-  const format = selectClipFormat({
-    settings,
-    capabilities,
-    camera: settings.defaultCamera,
-    throttle: 'none',
-    orientation: 'portrait',
-    isAudioEnabled: false,
-  });
+  const format = selectDefaultFormat(settings, capabilities);
   if (!format) {
     // The capabilities are unknown, so no option can be ruled out.
     const { defaultCamera: camera, resolution, fps } = settings;

@@ -36,6 +36,29 @@ async function endDrive(page: Page) {
   await expect(page.getByText('Saved on this phone')).toBeVisible();
 }
 
+/** The preview records landscape only, so this films an upright crop of a thumbnail. */
+function substitutePortraitFootage(page: Page) {
+  return page.evaluate(async () => {
+    const { library } = window.simulator.services;
+    const [clip] = library.listTrips({ filter: 'all', tripLimit: 1 }).items[0].clips;
+    const image = Object.assign(new Image(), { src: library.getThumbnailUri(clip) });
+    await image.decode();
+    const canvas = Object.assign(document.createElement('canvas'), { width: 360, height: 640 });
+    const recorder = new MediaRecorder(canvas.captureStream());
+    const recorded = new Promise<BlobEvent>((resolve) => (recorder.ondataavailable = resolve));
+    recorder.start();
+    for (let frameIndex = 0; frameIndex < 10; frameIndex += 1) {
+      canvas.getContext('2d')!.drawImage(image, -450, 0, 1260, 710);
+      await new Promise((resolve) => setTimeout(resolve, 100));
+    }
+    recorder.stop();
+    const videoUri = URL.createObjectURL((await recorded).data);
+    const thumbnailUri = canvas.toDataURL();
+    library.getVideoUri = () => videoUri;
+    library.getThumbnailUri = () => thumbnailUri;
+  });
+}
+
 function waitForToastToClose(page: Page) {
   return expect(page.getByRole('status')).toBeHidden();
 }
@@ -126,6 +149,12 @@ test('finished trip summary', async ({ page }) => {
   await fastForward(page, 40);
   await endDrive(page);
   await captureMainScreen(page, 'trip-summary-finished');
+  await substitutePortraitFootage(page);
+  await page
+    .getByRole('button', { name: /^Clip at/ })
+    .last()
+    .click();
+  await captureMainScreen(page, 'clip-portrait-video');
 });
 
 test('interrupted trip summary with a long name', async ({ page }) => {
