@@ -45,12 +45,12 @@ jest.mock('expo-notifications', () => ({
 }));
 jest.mock('expo-sensors', () => ({}));
 jest.mock('@rnmapbox/maps', () => ({}));
-jest.mock('expo-sqlite', () => require('./fakeExpoSqlite'));
+jest.mock('expo-sqlite', () => jest.requireActual('./fakeExpoSqlite'));
 jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
 const warn = jest.spyOn(console, 'warn');
@@ -59,7 +59,7 @@ const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
 beforeAll(async () => {
   await loadSqlite();
   jest.useFakeTimers();
-  require('../../index');
+  jest.requireActual('../../index');
 });
 
 describe(`the phone entry on ${Platform.OS}`, () => {
