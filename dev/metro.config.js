@@ -3,6 +3,10 @@ const path = require('node:path');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
+config.resolver.blockList = [
+  ...config.resolver.blockList,
+  /\/(screenshots|test-results)\/.*\.(png|json|md)$/,
+];
 config.resolver.assetExts.push('wasm');
 
 module.exports = config;

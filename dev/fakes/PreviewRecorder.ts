@@ -87,10 +87,11 @@ export class PreviewRecorder extends FakeRecorder {
     return video.writer.addFrame(offsetMs / 1000, FRAME_INTERVAL_MS / 1000);
   }
 
-  private savePartialVideo(): void {
+  /** Stores the part written so far, which is what a killed app leaves behind. */
+  async savePartialVideo(): Promise<void> {
     if (!this.openVideo) return;
     const { options, writer } = this.openVideo;
-    void this.preview.files.saveContent(options.filePath, writer.getContent());
+    await this.preview.files.saveContent(options.filePath, writer.getContent());
   }
 
   private finishVideo(): void {

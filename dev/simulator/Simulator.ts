@@ -92,6 +92,7 @@ export class Simulator {
 
   /** Kills the app and starts it again with its stored data. */
   async restartApp(): Promise<void> {
+    await this.adapters.recorder.savePartialVideo();
     await this.adapters.closeDatabase();
     window.top?.location.assign('/');
   }

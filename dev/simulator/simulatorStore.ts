@@ -36,7 +36,7 @@ export function createSimulatorStore(): SimulatorStore {
       (): SimulatorState => ({
         platform: 'android',
         driving: 'follow',
-        speedKmh: 60,
+        speedKmh: 50,
         hasGpsSignal: true,
         lastPosition: null,
         permissions: createPermissionState('undetermined'),

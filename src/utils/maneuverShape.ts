@@ -59,12 +59,19 @@ function createRoundabout(exitAngleDeg: number): Omit<ManeuverShape, 'isMirrored
   // A full turn leaves just beside the entry.
   const angleDeg = Math.abs(exitAngleDeg) === 180 ? -135 : exitAngleDeg;
   const centerX = 24 - 5 * Math.sin((angleDeg * Math.PI) / 180);
-  const centerY = angleDeg === 0 ? 28 : 24;
-  const [tipX, tipY] = formatOffsetPoint(centerX, centerY, angleDeg, 24).split(' ').map(Number);
-  const arc = `A8 8 0 ${angleDeg < 0 ? 1 : 0} 0 ${formatOffsetPoint(centerX, centerY, angleDeg, 8)}`;
+  const centerY = angleDeg === 0 ? 30 : 25;
+  const [tipX, tipY] = formatOffsetPoint(
+    centerX,
+    centerY,
+    angleDeg,
+    Math.abs(angleDeg) < 90 ? 26 : 24,
+  )
+    .split(' ')
+    .map(Number);
+  const arc = `A9 9 0 ${angleDeg < 0 ? 1 : 0} 0 ${formatOffsetPoint(centerX, centerY, angleDeg, 9)}`;
   return {
-    path: `M${centerX} 45V${centerY + 8}${arc}L${tipX} ${tipY}${createArrowhead(tipX, tipY, angleDeg, 9)}`,
-    contextPath: `M${centerX - 8} ${centerY}a8 8 0 1 0 16 0a8 8 0 1 0-16 0`,
+    path: `M${centerX} 45V${centerY + 9}${arc}L${tipX} ${tipY}${createArrowhead(tipX, tipY, angleDeg, 8)}`,
+    contextPath: `M${centerX - 9} ${centerY}a9 9 0 1 0 18 0a9 9 0 1 0-18 0`,
   };
 }
 

@@ -86,9 +86,8 @@ export function fastForward(page: Page, durationS: number) {
 }
 
 export async function restartApp(page: Page) {
-  await Promise.all([
-    page.waitForEvent('load'),
-    page.evaluate(() => window.simulator.restartApp()),
-  ]);
+  const reloaded = page.waitForEvent('load');
+  await page.evaluate(() => void window.simulator.restartApp());
+  await reloaded;
   await waitForApp(page);
 }

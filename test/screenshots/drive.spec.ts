@@ -1,13 +1,26 @@
 import type { Page } from '@playwright/test';
 
 import type { ThermalState } from '../../src/types/device';
-import { fastForward, LANDSCAPE_SIZE, openPhone, openTab, PHONE_SIZE, pressButton, restartApp, setSimulatorState, test } from '../browser/phone';
+import {
+  fastForward,
+  LANDSCAPE_SIZE,
+  openPhone,
+  openTab,
+  PHONE_SIZE,
+  pressButton,
+  restartApp,
+  setSimulatorState,
+  test,
+} from '../browser/phone';
 import { fastForwardUntilStatus, openRoutePreview } from '../browser/planning';
 import { createPermissionState } from '../fakes/FakePermissionGateway';
 import { captureMainScreen, captureState } from './capture';
 
 function setThermalState(page: Page, thermalState: ThermalState) {
-  return page.evaluate((state) => window.simulator.adapters.device.setState({ thermalState: state }), thermalState);
+  return page.evaluate(
+    (state) => window.simulator.adapters.device.setState({ thermalState: state }),
+    thermalState,
+  );
 }
 
 async function captureBothOrientations(page: Page, name: string) {
@@ -81,7 +94,10 @@ test('Drive along an imported track', async ({ page }) => {
     const { id } = routes.store.getState().routes.at(-1)!;
     const route = routes.getRoute(id)!;
     simulator.moveCar(route.segments[0].at(-120)!);
-    await drive.startDrive({ target: { kind: 'track', route, isReversed: false, joinAt: 'nearest' }, shouldRecord: true });
+    await drive.startDrive({
+      target: { kind: 'track', route, isReversed: false, joinAt: 'nearest' },
+      shouldRecord: true,
+    });
   });
   await fastForward(page, 5);
   await captureState(page, 'drive-track');
@@ -101,7 +117,8 @@ test('Drive when storage runs out', async ({ page }) => {
   await openRoutePreview(page);
   await pressButton(page, 'Start');
   await pressButton(page, 'Lock clip');
-  await fastForward(page, 10);
+  await page.evaluate(() => window.simulator.finishClip());
+  await fastForward(page, 2);
   await captureState(page, 'drive-storage-nearly-full');
 
   await page.evaluate(() => window.simulator.finishClip());
@@ -123,7 +140,9 @@ test('Refused starts', async ({ page }) => {
   await captureState(page, 'refusal-limit-exceeds-device');
   await pressButton(page, 'Cancel');
 
-  await setSimulatorState(page, { permissions: { ...createPermissionState('granted'), camera: 'blocked' } });
+  await setSimulatorState(page, {
+    permissions: { ...createPermissionState('granted'), camera: 'blocked' },
+  });
   await pressButton(page, 'Record');
   await captureState(page, 'refusal-camera-denied');
 });

@@ -1,4 +1,11 @@
-import { expect, fastForward, openPhone, pressButton, setSimulatorState, test } from '../browser/phone';
+import {
+  expect,
+  fastForward,
+  openPhone,
+  pressButton,
+  setSimulatorState,
+  test,
+} from '../browser/phone';
 import { openRoutePreview } from '../browser/planning';
 import { createPermissionState } from '../fakes/FakePermissionGateway';
 import { captureMainScreen, captureState } from './capture';
@@ -37,7 +44,7 @@ test('Search', async ({ page }) => {
   await captureMainScreen(page, 'search-category');
 
   const field = page.getByLabel('Search places and addresses');
-  await field.fill('har');
+  await field.fill('bay');
   await captureState(page, 'search-results');
   await field.press('Enter');
   await field.fill('Новосибирский государственный академический театр');
@@ -58,7 +65,8 @@ test('Route Preview', async ({ page }) => {
   await openRoutePreview(page);
   await captureMainScreen(page, 'preview');
 
-  const requestAgain = () => page.evaluate(() => window.simulator.services.routePreview.retryPreview());
+  const requestAgain = () =>
+    page.evaluate(() => window.simulator.services.routePreview.retryPreview());
   await setSimulatorState(page, { providers: 'fakes' });
   await requestAgain();
   await captureState(page, 'preview-three-routes');
@@ -85,7 +93,10 @@ test('Route Preview', async ({ page }) => {
   await requestAgain();
   await captureState(page, 'preview-location-denied');
 
-  await setSimulatorState(page, { providers: 'rateLimited', permissions: createPermissionState('granted') });
+  await setSimulatorState(page, {
+    providers: 'rateLimited',
+    permissions: createPermissionState('granted'),
+  });
   await requestAgain();
   await captureState(page, 'preview-rate-limited');
 });

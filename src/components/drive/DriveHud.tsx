@@ -1,11 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DriveLayout } from '../../hooks/useDriveScreen';
 import { radius, spacing } from '../../theme';
 import { useSurfaceStyles } from '../ui';
 import { CameraInset, MapInset } from './DriveInsets';
-import { DriveNotice } from './DriveNotice';
 import { DriveToolbar } from './DriveToolbar';
 import { ManeuverBanner } from './ManeuverBanner';
 import { RecordingPill } from './RecordingPill';
@@ -17,14 +16,15 @@ export const SIDE_COLUMN_WIDTH = 310;
 
 interface HudProps {
   layout: DriveLayout;
+  notice: ReactNode;
 }
 
 /** The camera inset or the REC pill, with the pills that qualify it. */
-function RecordingStatus({ layout }: HudProps): ReactElement | null {
+function RecordingStatus({ layout }: { layout: DriveLayout }): ReactElement | null {
   const { hasOpenTrip, isCompact, isLandscape, isMapPrimary, swapViews } = layout;
   if (!hasOpenTrip) return null;
   return (
-    <View style={[styles.group, styles.status]}>
+    <View style={[styles.group, isLandscape && !isMapPrimary ? styles.statusRow : styles.status]}>
       {isMapPrimary ? <CameraInset isCompact={isCompact} onPress={swapViews} /> : <RecordingPill />}
       <CapturePills showsQuality={!isMapPrimary} />
       {isLandscape && <StoragePill />}
@@ -32,7 +32,7 @@ function RecordingStatus({ layout }: HudProps): ReactElement | null {
   );
 }
 
-export function PortraitHud({ layout }: HudProps): ReactElement {
+export function PortraitHud({ layout, notice }: HudProps): ReactElement {
   const { isCompact, isGuiding, isMapPrimary, swapViews } = layout;
   return (
     <>
@@ -48,13 +48,13 @@ export function PortraitHud({ layout }: HudProps): ReactElement {
           <Speedometer />
           {!isMapPrimary && <MapInset isCompact={isCompact} onPress={swapViews} />}
         </View>
-        <DriveNotice />
+        {notice}
       </View>
     </>
   );
 }
 
-export function LandscapeHud({ layout }: HudProps): ReactElement {
+export function LandscapeHud({ layout, notice }: HudProps): ReactElement {
   const { floating } = useSurfaceStyles();
   const { isGuiding, isMapPrimary, swapViews } = layout;
   return (
@@ -82,9 +82,7 @@ export function LandscapeHud({ layout }: HudProps): ReactElement {
         <View style={[styles.group, styles.bottom, styles.alignedEnd]}>
           {!isMapPrimary && <MapInset isCompact={false} onPress={swapViews} />}
         </View>
-        <View style={[styles.group, styles.bottom]}>
-          <DriveNotice />
-        </View>
+        <View style={[styles.group, styles.bottom]}>{notice}</View>
       </View>
     </View>
   );
@@ -96,6 +94,7 @@ const styles = StyleSheet.create({
   alignedEnd: { alignItems: 'flex-end' },
   bottom: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   status: { flexShrink: 1, alignItems: 'flex-end' },
+  statusRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   columns: { flex: 1, flexDirection: 'row' },
   sideColumn: { width: SIDE_COLUMN_WIDTH },
   mainColumn: { flex: 1 },

@@ -8,10 +8,11 @@ import { PANEL_OVERLAP } from '../ui';
 import { DriveCamera } from './DriveCamera';
 import { DriveMap } from './DriveMap';
 import { LandscapeHud, PortraitHud, SIDE_COLUMN_WIDTH } from './DriveHud';
+import { DriveNotice } from './DriveNotice';
 import { LiveOverlay } from './LiveOverlay';
 
-/** With this share of the height padded at the top, the marker sits three quarters down. */
-const MARKER_TOP_PADDING_FRACTION = 0.54;
+const MARKER_HEIGHT_FRACTION = 0.76;
+const MARKER_CLEARANCE = 44;
 const ATTRIBUTION_HEIGHT = 24;
 
 /** The large map or camera picture, with everything that floats over it. */
@@ -19,15 +20,24 @@ export function DriveStage({ layout }: { layout: DriveLayout }): ReactElement {
   const { isLandscape, isMapPrimary } = layout;
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
+  const [noticeHeight, setNoticeHeight] = useState(0);
   const coveredBottom = isLandscape ? 0 : PANEL_OVERLAP;
+  const noticeTop = height - coveredBottom - ATTRIBUTION_HEIGHT - noticeHeight;
+  const markerY = Math.min(height * MARKER_HEIGHT_FRACTION, noticeTop - MARKER_CLEARANCE);
+  // The marker sits in the middle of the area that the padding leaves.
   const mapPadding = useMemo(
     () => ({
-      top: height * MARKER_TOP_PADDING_FRACTION,
+      top: Math.max(0, 2 * markerY - height),
       right: 0,
-      bottom: coveredBottom,
+      bottom: 0,
       left: isLandscape ? SIDE_COLUMN_WIDTH : 0,
     }),
-    [height, coveredBottom, isLandscape],
+    [markerY, height, isLandscape],
+  );
+  const notice = (
+    <View onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}>
+      <DriveNotice />
+    </View>
   );
   const hudMargins = {
     marginTop: Math.max(insets.top, spacing.md),
@@ -46,7 +56,11 @@ export function DriveStage({ layout }: { layout: DriveLayout }): ReactElement {
         <DriveCamera />
       )}
       <View style={[styles.hud, hudMargins]}>
-        {isLandscape ? <LandscapeHud layout={layout} /> : <PortraitHud layout={layout} />}
+        {isLandscape ? (
+          <LandscapeHud layout={layout} notice={notice} />
+        ) : (
+          <PortraitHud layout={layout} notice={notice} />
+        )}
       </View>
       {!isMapPrimary && (
         <LiveOverlay

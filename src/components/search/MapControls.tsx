@@ -7,7 +7,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import type { HomeMapModel } from '../../hooks/useHomeMap';
 import { useStartDrive } from '../../hooks/useStartDrive';
 import { strings } from '../../i18n';
-import { radius, spacing, touchSize } from '../../theme';
+import { maxContentWidth, radius, spacing, touchSize } from '../../theme';
 import { Icon, IconButton, Text, Touchable, useSurfaceStyles } from '../ui';
 import { CategoryChips } from './CategoryChips';
 import { MapStatusBanner, OfflineBanner } from './MapBanners';
@@ -78,7 +78,7 @@ export function MapControls({ model }: { model: HomeMapModel }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  top: { maxWidth: 460, gap: spacing.sm, pointerEvents: 'box-none' },
+  top: { maxWidth: maxContentWidth, gap: spacing.sm, pointerEvents: 'box-none' },
   corner: {
     position: 'absolute',
     right: 0,

@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import { type ComponentRef, type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
@@ -12,11 +12,19 @@ const MAX_QUERY_LENGTH = 100;
 
 interface SearchFieldProps {
   search: PlaceSearchModel;
+  /** Opens the keyboard when it becomes true. */
+  shouldFocus: boolean;
   onFocus: () => void;
 }
 
-export function SearchField({ search, onFocus }: SearchFieldProps): ReactElement {
+export function SearchField({ search, shouldFocus, onFocus }: SearchFieldProps): ReactElement {
   const { colors, scheme } = useTheme();
+  const inputRef = useRef<ComponentRef<typeof BottomSheetTextInput>>(null);
+
+  useEffect(() => {
+    if (shouldFocus) inputRef.current?.focus();
+  }, [shouldFocus]);
+
   return (
     <View
       style={[styles.field, { backgroundColor: colors.surfaceRaised, borderColor: colors.outline }]}
@@ -28,10 +36,10 @@ export function SearchField({ search, onFocus }: SearchFieldProps): ReactElement
         onPress={search.closeSearch}
       />
       <BottomSheetTextInput
+        ref={inputRef}
         aria-label={strings.plan.searchLabel}
         placeholder={strings.plan.whereTo}
         value={search.text}
-        autoFocus={search.request === null}
         autoCorrect={false}
         returnKeyType="search"
         keyboardAppearance={scheme}

@@ -37,6 +37,7 @@ export function SearchSheet({
   const rowTops = useRef(new Map<string, number>());
   const snapPoints = useMemo(() => [restingHeight, '100%'], [restingHeight]);
   const [initialIndex] = useState(search.request ? RESTING_INDEX : EXPANDED_INDEX);
+  const [hasOpened, setHasOpened] = useState(false);
   const submittedRequest = search.request?.delayMs === 0 ? search.request : null;
 
   useEffect(() => {
@@ -60,11 +61,16 @@ export function SearchSheet({
       enablePanDownToClose
       keyboardBehavior="extend"
       accessible={false}
+      onChange={() => setHasOpened(true)}
       onClose={search.closeSearch}
       backgroundStyle={[styles.background, floating]}
       handleIndicatorStyle={[styles.handle, { backgroundColor: colors.outlineStrong }]}
     >
-      <SearchField search={search} onFocus={() => sheetRef.current?.snapToIndex(EXPANDED_INDEX)} />
+      <SearchField
+        search={search}
+        shouldFocus={hasOpened && initialIndex === EXPANDED_INDEX}
+        onFocus={() => sheetRef.current?.snapToIndex(EXPANDED_INDEX)}
+      />
       <BottomSheetScrollView
         ref={scrollRef}
         keyboardDismissMode="on-drag"

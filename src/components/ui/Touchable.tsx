@@ -31,7 +31,7 @@ export function Touchable({
         styles.target,
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
+        props.disabled && !props['aria-busy'] && styles.disabled,
       ]}
       {...props}
     />
