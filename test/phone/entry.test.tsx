@@ -67,7 +67,7 @@ describe(`the phone entry on ${Platform.OS}`, () => {
     const [[Root]] = jest.mocked(registerRootComponent).mock.calls;
     render(<Root />);
     await act(flushPromises);
-    expect(screen.getByText(strings.onboarding.promise)).toBeOnTheScreen();
+    expect(screen.getByText(strings.onboarding.welcome.detail)).toBeOnTheScreen();
     expect(warn.mock.calls).toEqual([]);
   });
 
