@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
-import { strings } from '../i18n';
 import type { LatLon } from '../types/geo';
 import type { Place } from '../types/place';
 import type { SearchQuery, SearchResult } from '../types/search';
+import { getQueryLabel } from '../utils/getQueryLabel';
 import { RATE_LIMIT_BACKOFF_MS } from '../utils/providerRequest';
 
 const TYPING_DELAY_MS = 200;
@@ -32,10 +32,6 @@ export interface PlaceSearchModel {
   /** Runs the current search again, around the current center. */
   repeatSearch(): void;
   choosePlace(place: Place): void;
-}
-
-export function getQueryLabel({ kind, query }: SearchQuery): string {
-  return kind === 'category' ? strings.common.categories[query] : query;
 }
 
 export function usePlaceSearch(getCenter: () => LatLon | null): PlaceSearchModel {

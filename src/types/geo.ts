@@ -18,3 +18,8 @@ export interface LocationFix extends LatLon {
   headingDeg: number | null;
   accuracyM: number;
 }
+
+export interface RoundedDistance {
+  value: number;
+  unit: 'meters' | 'kilometers' | 'feet' | 'miles';
+}

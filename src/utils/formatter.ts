@@ -2,6 +2,7 @@ import { differenceInCalendarDays, isSameYear } from 'date-fns';
 
 import { strings } from '../i18n';
 import type { DeviceLocale } from '../types/device';
+import type { RoundedDistance } from '../types/geo';
 import type { SpeedUnits } from '../types/settings';
 import {
   BYTES_PER_GB,
@@ -40,6 +41,22 @@ function roundToStep(value: number, step: number): number {
   return Math.round(value / step) * step;
 }
 
+function roundToDisplayedDigits(value: number): number {
+  return value < 100 ? Math.round(value * 10) / 10 : Math.round(value);
+}
+
+/** Short distances are rounded to a step that a driver can read at a glance. */
+export function roundDistance(distanceM: number, units: SpeedUnits): RoundedDistance {
+  if (units === 'mph') {
+    const miles = distanceM / METERS_PER_MILE;
+    if (miles >= 0.1) return { value: roundToDisplayedDigits(miles), unit: 'miles' };
+    return { value: roundToStep(distanceM / METERS_PER_FOOT, 10), unit: 'feet' };
+  }
+  const roundedM = roundToStep(distanceM, distanceM < 300 ? 10 : 50);
+  if (roundedM < 1000) return { value: roundedM, unit: 'meters' };
+  return { value: roundToDisplayedDigits(distanceM / 1000), unit: 'kilometers' };
+}
+
 /** Formats figures in the phone's locale and the user's units. */
 export class Formatter {
   private readonly integerFormat: Intl.NumberFormat;
@@ -72,16 +89,9 @@ export class Formatter {
     return this.integerFormat.format(count);
   }
 
-  /** Short distances are rounded to a step that a driver can read at a glance. */
   formatDistance(distanceM: number): Quantity {
-    if (this.units === 'mph') {
-      const miles = distanceM / METERS_PER_MILE;
-      if (miles >= 0.1) return this.formatDecimal(miles, unitLabels.miles);
-      return this.formatInteger(roundToStep(distanceM / METERS_PER_FOOT, 10), unitLabels.feet);
-    }
-    const roundedM = roundToStep(distanceM, distanceM < 300 ? 10 : 50);
-    if (roundedM < 1000) return this.formatInteger(roundedM, unitLabels.meters);
-    return this.formatDecimal(distanceM / 1000, unitLabels.kilometers);
+    const { value, unit } = roundDistance(distanceM, this.units);
+    return this.formatDecimal(value, unitLabels[unit]);
   }
 
   formatElevation(elevationM: number): Quantity {

@@ -2,20 +2,11 @@ import { type ReactElement, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../contexts/ServicesContext';
-import type { MapCamera, MapPadding, MapPin } from '../../types/map';
+import type { MapCamera, MapPadding } from '../../types/map';
 import { AppMap } from '../map/AppMap';
+import { DRIVING_PITCH_DEG, getTargetPins, getZoomForSpeed } from '../map/routeContent';
 
-const STANDSTILL_ZOOM = 17;
-const MOTORWAY_ZOOM = 15;
-const MOTORWAY_SPEED_MPS = 35;
-const PITCH_DEG = 50;
 const INSET_CAMERA: MapCamera = { kind: 'follow', zoom: 14.5, pitchDeg: 0 };
-
-/** Shows more of the road ahead the faster the car goes, in steps of 0.1. */
-function getZoomForSpeed(speedMps: number): number {
-  const fraction = Math.min(1, speedMps / MOTORWAY_SPEED_MPS);
-  return Math.round((STANDSTILL_ZOOM + (MOTORWAY_ZOOM - STANDSTILL_ZOOM) * fraction) * 10) / 10;
-}
 
 interface DriveMapProps {
   /** Places the marker. Without it, the map is the flat inset. Must keep its identity. */
@@ -31,13 +22,10 @@ export function DriveMap({ padding, attributionInset }: DriveMapProps): ReactEle
 
   const camera = useMemo(
     (): MapCamera =>
-      padding ? { kind: 'follow', zoom, pitchDeg: PITCH_DEG, padding } : INSET_CAMERA,
+      padding ? { kind: 'follow', zoom, pitchDeg: DRIVING_PITCH_DEG, padding } : INSET_CAMERA,
     [padding, zoom],
   );
-  const pins = useMemo(
-    (): MapPin[] => (target ? [{ ...target.end, id: 'destination', kind: 'destination' }] : []),
-    [target],
-  );
+  const pins = useMemo(() => getTargetPins(target), [target]);
 
   return (
     <AppMap

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
-import { type BannerSymbol, useManeuverBanner } from '../../hooks/useManeuverBanner';
+import { useManeuverBanner } from '../../hooks/useManeuverBanner';
 import { strings } from '../../i18n';
 import { radius, spacing } from '../../theme';
+import type { BannerSymbol } from '../../utils/describeGuidance';
 import { describeManeuver } from '../../utils/describeManeuver';
 import { joinQuantity } from '../../utils/formatter';
 import { Icon, QuantityText, Spinner, Text } from '../ui';

@@ -5,8 +5,8 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { strings } from '../../i18n';
 import { radius, spacing } from '../../theme';
 import type { MapPin } from '../../types/map';
+import { getPlaceIcon } from '../../utils/placeIcons';
 import { Icon, type IconName, Text, Touchable, useSurfaceStyles } from '../ui';
-import { getPlaceIcon } from './placeIcons';
 
 interface IconDiscProps {
   icon: IconName;

@@ -5,7 +5,7 @@ import { strings } from '../../i18n';
 import { spacing } from '../../theme';
 import { PLACE_CATEGORIES } from '../../types/place';
 import type { SearchQuery } from '../../types/search';
-import { getPlaceIcon } from '../map/placeIcons';
+import { getPlaceIcon } from '../../utils/placeIcons';
 import { Chip } from '../ui';
 
 export function CategoryChips({

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../contexts/ServicesContext';
-import { getQueryLabel } from '../../hooks/usePlaceSearch';
 import { strings } from '../../i18n';
 import { spacing } from '../../theme';
 import type { SearchQuery } from '../../types/search';
-import { getPlaceIcon } from '../map/placeIcons';
+import { getQueryLabel } from '../../utils/getQueryLabel';
+import { getPlaceIcon } from '../../utils/placeIcons';
 import { Button, Divider, EmptyState, ListRow, SectionHeader } from '../ui';
 
 const text = strings.plan.recents;

@@ -11,7 +11,7 @@ import { NEARBY_RADIUS_M } from '../../types/place';
 import type { ProviderErrorCode } from '../../types/providerError';
 import { joinQuantity } from '../../utils/formatter';
 import { getDistanceM } from '../../utils/geo';
-import { getPlaceIcon } from '../map/placeIcons';
+import { getPlaceIcon } from '../../utils/placeIcons';
 import { Button, Divider, EmptyState, ListRow, LoadingRow, SectionHeader, Text } from '../ui';
 
 const text = strings.plan.results;

@@ -1,10 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import type { ColorName } from '../../theme';
+import type { IconName } from '../../types/icon';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type { IconName };
 
 interface IconProps {
   name: IconName;

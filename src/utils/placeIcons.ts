@@ -1,5 +1,5 @@
-import type { Place } from '../../types/place';
-import type { IconName } from '../ui';
+import type { IconName } from '../types/icon';
+import type { Place } from '../types/place';
 
 const PLACE_ICONS: Record<NonNullable<Place['category']>, IconName> = {
   evCharging: 'flash',
