@@ -10,16 +10,22 @@ import { createWaypointAt } from './trackWaypoints';
 const TRACK = createLine([0, 0], [1000, 0], [1000, 1000], [0, 1000]);
 
 /** The first leg runs along the track. The second turns `secondLegOffsetM` before the track does. */
-function planWithRoad(secondLegOffsetM) {
+function planWithRoad(secondLegOffsetM, waypointNorthM = 500) {
   const plan = runToCompletion(planTrackInSteps([TRACK]));
   const cornerNorthM = 1000 - secondLegOffsetM;
-  const road = createLine([0, 0], [1000, 0], [1000, 500], [1000, cornerNorthM], [0, 1000]);
+  const road = createLine(
+    [0, 0],
+    [1000, 0],
+    [1000, waypointNorthM],
+    [1000, cornerNorthM],
+    [0, 1000],
+  );
   const route = createRoadRoute(road, {
     waypointIndexes: [0, 2, 4],
     speedLimits: [{ geometryIndex: 0, speedLimitKmh: 70 }],
   });
   route.steps.splice(2, 1);
-  const waypoints = [0, 1500, plan.line.pathLengthM].map((pathM) => ({
+  const waypoints = [0, 1000 + waypointNorthM, plan.line.pathLengthM].map((pathM) => ({
     pathM,
     waypoint: createWaypointAt(plan.line, pathM),
   }));
@@ -37,6 +43,10 @@ describe('road data on a track', () => {
 
   it('keeps the cue from geometry on a leg that strays', () => {
     expect(listNames(planWithRoad(90))).toEqual(['Road 1', '']);
+  });
+
+  it('does not trust a maneuver just before a leg that strays', () => {
+    expect(listNames(planWithRoad(90, 60))).toEqual(['', '']);
   });
 
   it('has a speed limit only along legs that stay within 50 m', () => {

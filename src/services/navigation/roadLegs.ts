@@ -7,6 +7,11 @@ import type { TrackWaypoint } from './trackWaypoints';
 import type { PlannedManeuver } from './turnCues';
 
 const SAMPLE_SPACING_M = 25;
+/**
+ * A leg that strays may have a waypoint snapped to the wrong road. Its neighbours then turn onto
+ * that road while still within 50 m of the track, so this much of each is left out.
+ */
+const UNTRUSTED_SAMPLE_COUNT = 6;
 /** How far the road and the track may get out of step between two samples. */
 const MAX_SLIP_M = 100;
 /** Where two legs meet, a road maneuver and a cue from geometry this close are the same turn. */
@@ -42,8 +47,10 @@ function* alignLeg(
       .filter(({ pathM }) => getSlipM(pathM) <= MAX_SLIP_M)
       .sort((first, second) => getSlipM(first.pathM) - getSlipM(second.pathM));
     if (!nearest) return null;
-    // A road that runs back along the track is a loop around a badly snapped waypoint.
+
     const trackM = Math.max(nearest.pathM, rows[rows.length - 1]?.trackM ?? 0);
+    // A road that gets no farther along the track is looping to a badly snapped waypoint.
+    if (sampleIndex >= 2 && trackM - rows[sampleIndex - 2].trackM < stepM / 2) return null;
     rows.push({ roadM, trackM });
     expectedM = trackM + stepM;
     yield;
@@ -80,12 +87,17 @@ export function* findRoadLegsInSteps(
     roadM: getPointPathM(roadPlan.line, route.waypointIndexes[index]),
     trackM: pathM,
   }));
-  const legs: RoadLeg[] = [];
+  const alignedLegs: (Correspondence[] | null)[] = [];
   for (let index = 1; index < ends.length; index += 1) {
-    const rows = yield* alignLeg(track, roadPlan.line, ends[index - 1], ends[index]);
-    if (rows) legs.push(createRoadLeg(roadPlan, rows));
+    alignedLegs.push(yield* alignLeg(track, roadPlan.line, ends[index - 1], ends[index]));
   }
-  return legs;
+  return alignedLegs.flatMap((rows, index) => {
+    if (!rows) return [];
+    const startIndex = alignedLegs[index - 1] === null ? UNTRUSTED_SAMPLE_COUNT : 0;
+    const endIndex = alignedLegs[index + 1] === null ? -UNTRUSTED_SAMPLE_COUNT : rows.length;
+    const trustedRows = rows.slice(startIndex, endIndex);
+    return trustedRows.length >= 2 ? [createRoadLeg(roadPlan, trustedRows)] : [];
+  });
 }
 
 /** Replaces the cues from geometry along each of `legs`, given in route order, with its road data. */

@@ -1,10 +1,12 @@
 import CheapRuler from 'cheap-ruler';
 
 import { MAX_WAYPOINT_COUNT, type Waypoint } from '../../types/directions';
+import { getDistanceM } from '../../utils/geo';
 import { getBearingAt, getPointAt, isInGap, type RouteLine } from './routeLine';
 
 /** A corner is often a junction, where a waypoint could snap to any of its roads. */
-const CORNER_CLEARANCE_M = 40;
+const CORNER_CLEARANCES_M = [50, 80, 110, 140];
+const STRAIGHTNESS_ARM_M = 40;
 const MIN_LEG_LENGTH_M = 200;
 const MAX_SAMPLE_COUNT = 200;
 /** A long straight leg needs a waypoint too, since a faster road may run beside it. */
@@ -21,6 +23,18 @@ interface Leg {
   splitPathM: number;
   /** How much the leg needs a waypoint at `splitPathM`. */
   priorityM: number;
+}
+
+/** The straightest of a few spots shortly after the corner at `cornerPathM`. */
+function findStraightPathM(line: RouteLine, cornerPathM: number): number {
+  const getChordM = (pathM: number): number =>
+    getDistanceM(
+      getPointAt(line, pathM - STRAIGHTNESS_ARM_M),
+      getPointAt(line, pathM + STRAIGHTNESS_ARM_M),
+    );
+  return CORNER_CLEARANCES_M.map((clearanceM) => cornerPathM + clearanceM).reduce((best, pathM) =>
+    getChordM(pathM) > getChordM(best) ? pathM : best,
+  );
 }
 
 /** Finds the point of the leg that lies farthest from the straight line between its ends. */
@@ -44,10 +58,11 @@ function measureLeg(line: RouteLine, fromPathM: number, toPathM: number): Leg {
     );
     if (offsetM > maxOffsetM) {
       maxOffsetM = offsetM;
-      leg.splitPathM = pathM + CORNER_CLEARANCE_M;
+      leg.splitPathM = pathM;
     }
   }
-  return { ...leg, priorityM: maxOffsetM + lengthM * LENGTH_WEIGHT };
+  const splitPathM = findStraightPathM(line, leg.splitPathM);
+  return { ...leg, splitPathM, priorityM: maxOffsetM + lengthM * LENGTH_WEIGHT };
 }
 
 export function createWaypointAt(line: RouteLine, pathM: number): Waypoint {
