@@ -173,6 +173,7 @@ test('interrupted trip summary with a long name', async ({ page }) => {
   }
   await fastForward(page, 1);
   await endDrive(page);
+  await pressButton(page, 'Open Wayreel');
   await captureMainScreen(page, 'trip-summary-interrupted');
   await page.getByText('Delete trip').scrollIntoViewIfNeeded();
   await captureState(page, 'trip-summary-gaps');

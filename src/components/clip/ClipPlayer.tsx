@@ -24,7 +24,8 @@ import { VideoButtons } from './VideoButtons';
 import { VideoSurface } from './VideoSurface';
 
 /** The share of an upright window that a portrait video takes. */
-const PORTRAIT_VIDEO_FRACTION = 0.4;
+const PORTRAIT_VIDEO_FRACTION = 0.36;
+/** A shorter window, measured in scaled text, gets the compact figures. */
 const MIN_REGULAR_HEIGHT = 760;
 
 interface ClipPlayerProps {
@@ -40,7 +41,7 @@ export function ClipPlayer({ detail, startS, navigation, options }: ClipPlayerPr
   const { isFullScreen, rate } = options;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isLandscape = useIsLandscape();
   const title = useClipTitle(clip);
   const samples = useClipTelemetry(detail);
@@ -112,7 +113,7 @@ export function ClipPlayer({ detail, startS, navigation, options }: ClipPlayerPr
               clip={clip}
               samples={samples}
               store={playback.store}
-              isCompact={isPortraitVideo || height < MIN_REGULAR_HEIGHT}
+              isCompact={isPortraitVideo || height / fontScale < MIN_REGULAR_HEIGHT}
             />
           </ScrollView>
           <ClipActions detail={detail} onActionStart={playback.pause} />

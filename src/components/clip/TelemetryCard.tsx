@@ -73,7 +73,7 @@ function Figure({ label, quantity, isCompact }: Stat & { isCompact: boolean }): 
     <View accessible aria-label={`${label} ${joinQuantity(quantity)}`} style={styles.figure}>
       <QuantityText
         quantity={quantity}
-        variant={isCompact ? 'headline' : 'figure'}
+        variant={isCompact ? 'headline' : 'title'}
         unitVariant={isCompact ? 'caption' : 'label'}
       />
       {!isCompact && (

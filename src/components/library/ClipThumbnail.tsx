@@ -12,7 +12,7 @@ import { joinDetails, toClipTimeMs } from '../../utils/footageText';
 import { formatTimer, joinQuantity } from '../../utils/formatter';
 import { Icon, Text, Touchable } from '../ui';
 
-export const THUMBNAIL_WIDTH = 128;
+export const THUMBNAIL_WIDTH = 122;
 
 interface ClipThumbnailProps {
   clip: Clip;

@@ -30,9 +30,10 @@ export function ScenePage({
   const { colors, scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
-  const variant = useWindowDimensions().width < MIN_LARGE_TITLE_WIDTH ? 'figure' : 'largeTitle';
+  const { width } = useWindowDimensions();
+  const variant = isLandscape || width < MIN_LARGE_TITLE_WIDTH ? 'figure' : 'largeTitle';
   const contentInsets = {
-    paddingTop: isLandscape ? insets.top + spacing.xl : 0,
+    paddingTop: isLandscape ? insets.top + spacing.md : 0,
     paddingRight: insets.right + spacing.lg,
     paddingBottom: insets.bottom + spacing.sm,
   };
@@ -94,7 +95,7 @@ function FadingScene(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
-  sideScene: { width: '42%', marginRight: spacing.sm },
+  sideScene: { width: '32%', marginRight: spacing.sm },
   page: { flex: 1 },
   scrollContent: { flexGrow: 1 },
   sceneCard: {

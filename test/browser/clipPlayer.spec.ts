@@ -53,3 +53,19 @@ test('dragging the scrubber seeks the video', async ({ page }) => {
     page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime / video.duration);
   await expect.poll(getPlayedFraction).toBeCloseTo(0.75, 1);
 });
+
+test('the player continues into the next clip of the trip', async ({ page }) => {
+  await openPhone(page, { path: '/library' });
+  await page.evaluate(async () => {
+    const { recording } = window.simulator.services;
+    await recording.startRecording();
+    await window.simulator.fastForward(2);
+    await recording.switchCamera();
+    await window.simulator.fastForward(20);
+    await recording.stopRecording();
+  });
+  await pressButton(page, /^Clip at/);
+
+  await expect(page.getByText(/^Clip 2 of 2/)).toBeVisible();
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuenow', /^[1-9]/);
+});
