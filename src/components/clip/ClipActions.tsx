@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ClipDetail } from '../../hooks/useClipDetail';
@@ -54,40 +54,29 @@ export function ClipActions({ detail, onActionStart }: ClipActionsProps): ReactE
 
   return (
     <View style={styles.row}>
-      <IconButton
-        variant="raised"
-        size={BUTTON_SIZE}
+      <ActionButton
         icon="share-outline"
-        label={strings.clip.share}
-        caption={strings.clip.share}
+label={strings.clip.share}
         isDisabled={!hasFile || actions.pendingAction === 'share'}
         onPress={shareClip}
       />
-      <IconButton
-        variant="raised"
-        size={BUTTON_SIZE}
+      <ActionButton
         icon="download-outline"
         label={strings.clip.saveToPhotos}
         caption={strings.common.save}
         isDisabled={!hasFile || actions.pendingAction === 'save'}
         onPress={saveToPhotos}
       />
-      <IconButton
-        variant="raised"
-        size={BUTTON_SIZE}
+      <ActionButton
         icon={clip.locked ? 'lock-closed' : 'lock-open-outline'}
         color={clip.locked ? 'warning' : 'text'}
         label={lockLabel}
-        caption={lockLabel}
         onPress={() => actions.toggleLock([clip])}
       />
-      <IconButton
-        variant="raised"
-        size={BUTTON_SIZE}
+      <ActionButton
         icon="trash-outline"
         color="danger"
         label={strings.common.delete}
-        caption={strings.common.delete}
         isDisabled={!isSaved}
         onPress={askToDelete}
       />
@@ -103,6 +92,10 @@ export function ClipActions({ detail, onActionStart }: ClipActionsProps): ReactE
       )}
     </View>
   );
+}
+
+function ActionButton(props: ComponentProps<typeof IconButton>): ReactElement {
+  return <IconButton variant="raised" size={BUTTON_SIZE} caption={props.label} {...props} />;
 }
 
 const styles = StyleSheet.create({

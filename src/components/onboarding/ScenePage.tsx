@@ -14,7 +14,7 @@ const MIN_LARGE_TITLE_WIDTH = 360;
 
 interface ScenePageProps {
   headline: string;
-  /** The second line of the headline. */
+  /** The highlighted end of the headline. */
   headlineAccent: string;
   detail?: string;
   children: ReactNode;
@@ -51,7 +51,8 @@ export function ScenePage({
         <View style={[styles.content, contentInsets]}>
           <View style={styles.text}>
             <Text variant={variant} role="heading">
-              {`${headline}\n`}
+              {headline}
+{isLandscape ? ' ' : '\n'}
               <Text variant={variant} color="primaryText">
                 {headlineAccent}
               </Text>
