@@ -75,6 +75,11 @@ function createRoundabout(exitAngleDeg: number): Omit<ManeuverShape, 'isMirrored
   };
 }
 
+/** Identifies the bitmap of `shape` in assets/maneuverImages.json. */
+export function getShapeKey({ path, isMirrored }: ManeuverShape): string {
+  return isMirrored ? `mirrored ${path}` : path;
+}
+
 export function getManeuverShape({ type, modifier, drivingSide }: Maneuver): ManeuverShape {
   const angleDeg = TURN_ANGLES_DEG[modifier];
   const isLeftHandTraffic = drivingSide === 'left';
