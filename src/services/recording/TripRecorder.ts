@@ -91,7 +91,8 @@ export class TripRecorder {
       await this.openClip();
       return true;
     } catch (error) {
-      this.context.reportError(error);
+      // A retry is expected to fail during an interruption, whose cause has been reported.
+      if (!this.interruptions.current) this.context.reportError(error);
       // When only the database failed, the current clip runs on until a later attempt succeeds.
       const isStillRecording = this.context.writer.liveClip === this.clip;
       if (!isStillRecording) this.interruptions.reportInterruption(null);

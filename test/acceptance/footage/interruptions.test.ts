@@ -90,6 +90,12 @@ describe.each([0, 300])('an interruption whose file closes after %i ms', (finish
     expect(app.notifications).toEqual([{ title, body: detail }]);
   });
 
+  it('does not log its failed retries as errors', async () => {
+    const { app } = await launchInterruptedApp();
+
+    expect(app.errors).toEqual([]);
+  });
+
   it('resumes the same trip and lists the gap when the camera returns', async () => {
     const { app, tripId } = await launchInterruptedApp();
 
