@@ -37,7 +37,7 @@ export function DrivingCard({ simulator }: CardProps): ReactElement {
       />
       <Choice
         label="Speed in km/h"
-        options={[30, 60, 90, 130].map((value) => [value, String(value)])}
+        options={[30, 50, 90, 130].map((value) => [value, String(value)])}
         value={speedKmh}
         onChange={(value) => store.setState({ speedKmh: value })}
       />

@@ -24,12 +24,12 @@ function moveCarToRouteStart(page: Page) {
 async function followRouteAndPlayClip(page: Page, filePath: string) {
   await openPhone(page);
   await importRouteFile(page, filePath);
-  await expect(page.getByRole('button', { name: 'Follow' })).toBeVisible();
+  await pressButton(page, /points$/);
   await moveCarToRouteStart(page);
   await pressButton(page, 'Follow');
 
   await fastForward(page, 10);
-  await expect(page.getByText(/^REC 0:[1-5]/)).toBeVisible();
+  await expect(page.getByText(/^REC 0:[1-5]/).filter({ visible: true })).toBeVisible();
   await expect(page.getByTestId('maneuver-banner')).toContainText(/\d k?m/);
   await pressButton(page, 'Stop');
   await pressButton(page, 'End drive');

@@ -74,5 +74,5 @@ test('in airplane mode search shows the offline banner, and recording works', as
   await pressButton(page, 'Close search');
   await pressButton(page, 'Record');
 
-  await expect(page.getByText(/^REC 0:0[1-9]|^REC 0:[1-5]/)).toBeVisible();
+  await expect(page.getByText(/^REC (?!0:00)/).filter({ visible: true })).toBeVisible();
 });

@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import type { MapCamera } from '../../types/map';
 import type { CameraMove } from '../../types/mapView';
 import { type CameraInput, getCameraMove } from './cameraMove';
 
@@ -9,7 +8,7 @@ const FOLLOW_RESUME_DELAY_MS = 6000;
 interface MapCameraState {
   cameraMove: CameraMove | null;
   isFollowing: boolean;
-  /** Suspends a follow camera until a new camera is given or the resume delay passes. */
+  /** Suspends a follow camera until the resume delay passes. */
   pauseFollowing: () => void;
 }
 
@@ -27,19 +26,19 @@ export function useMapCamera(
   { camera, position, viewSize }: CameraInput,
   isMotionReduced: boolean,
 ): MapCameraState {
-  const [pausedCamera, setPausedCamera] = useState<MapCamera | null>(null);
+  const [isPaused, setIsPaused] = useState(false);
   const resumeTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(resumeTimerRef.current), []);
 
   const pauseFollowing = useCallback(() => {
     if (camera.kind !== 'follow') return;
-    setPausedCamera(camera);
+    setIsPaused(true);
     clearTimeout(resumeTimerRef.current);
-    resumeTimerRef.current = setTimeout(() => setPausedCamera(null), FOLLOW_RESUME_DELAY_MS);
-  }, [camera]);
+    resumeTimerRef.current = setTimeout(() => setIsPaused(false), FOLLOW_RESUME_DELAY_MS);
+  }, [camera.kind]);
 
   // A value that the camera does not depend on is left out, so its change cannot undo a pan.
-  const isFollowing = camera.kind === 'follow' && camera !== pausedCamera;
+  const isFollowing = camera.kind === 'follow' && !isPaused;
   const input = {
     camera,
     position: isFollowing ? position : null,

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
@@ -22,10 +23,12 @@ interface HomeMapProps {
 export function HomeMap({ model, coveredArea: { top, bottom, left } }: HomeMapProps): ReactElement {
   const { location, regions } = useServices();
   const { places, selectedPlaceId, isFollowingPosition, search } = model;
-  const fix = useStore(location.store, (state) => state.fix);
+  // Beneath another screen this map stays mounted, and must not animate with every fix.
+  const isFocused = useIsFocused();
+  const fix = useStore(location.store, (state) => (isFocused ? state.fix : null));
   const firstRegion = useStore(regions.store, (state) => state.regions.at(0));
   const followedFix = isFollowingPosition && !search.request ? fix : null;
-  const isFramingRegion = isFollowingPosition && fix === null;
+  const isFramingRegion = isFocused && isFollowingPosition && fix === null;
 
   // Null leaves the map where it is.
   const requestedCamera = useMemo((): MapCamera | null => {
