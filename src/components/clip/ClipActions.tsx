@@ -56,7 +56,7 @@ export function ClipActions({ detail, onActionStart }: ClipActionsProps): ReactE
     <View style={styles.row}>
       <ActionButton
         icon="share-outline"
-label={strings.clip.share}
+        label={strings.clip.share}
         isDisabled={!hasFile || actions.pendingAction === 'share'}
         onPress={shareClip}
       />

@@ -52,7 +52,7 @@ export function ScenePage({
           <View style={styles.text}>
             <Text variant={variant} role="heading">
               {headline}
-{isLandscape ? ' ' : '\n'}
+              {isLandscape ? ' ' : '\n'}
               <Text variant={variant} color="primaryText">
                 {headlineAccent}
               </Text>
