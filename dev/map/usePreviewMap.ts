@@ -28,7 +28,7 @@ function createMap(container: HTMLElement, regions: PreviewRegion[]): MapLibreMa
   });
   map.touchZoomRotate.disableRotation();
   map.getCanvas().tabIndex = -1;
-  Object.assign(map.getCanvas().style, { position: 'absolute', outline: 'none' });
+  Object.assign(map.getCanvas().style, { position: 'absolute', inset: 0, outline: 'none' });
   return map;
 }
 

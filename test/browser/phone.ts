@@ -19,8 +19,9 @@ const FOREIGN_WARNINGS = [
 ];
 
 /** Like Playwright's `test`, but fails when the console shows an error or warning. */
-export const test = baseTest.extend({
-  page: async ({ page }, runTest) => {
+export const test = baseTest.extend<{ expectsErrors: boolean }>({
+  expectsErrors: [false, { option: true }],
+  page: async ({ page, expectsErrors }, runTest) => {
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
     page.on('console', (message) => {
@@ -29,7 +30,7 @@ export const test = baseTest.extend({
       if (isProblem && !isForeign) problems.push(message.text().slice(0, 400));
     });
     await runTest(page);
-    expect(problems).toEqual([]);
+    if (!expectsErrors) expect(problems).toEqual([]);
   },
 });
 

@@ -5,6 +5,8 @@ import { expect, LANDSCAPE_SIZE, PHONE_SIZE } from '../browser/phone';
 const SMALL_PHONE_SIZE = { width: 320, height: 640 };
 const LARGE_TEXT_SCALE = 1.3;
 const MIN_TOUCH_SIZE = 48;
+const HIDE_DEVELOPER_OVERLAYS =
+  '.__expo_fast_refresh, #error-toast, #error-overlay { display: none !important }';
 
 async function saveScreenshot(page: Page, fileName: string) {
   await page.waitForTimeout(500);
@@ -19,7 +21,7 @@ async function saveScreenshot(page: Page, fileName: string) {
       { timeout: 5000 },
     )
     .catch(() => {});
-  await page.screenshot({ path: `screenshots/${fileName}.png` });
+  await page.screenshot({ path: `screenshots/${fileName}.png`, style: HIDE_DEVELOPER_OVERLAYS });
 }
 
 /** Scales every font size and line height that a style sheet sets, as the phone's text size does. */
