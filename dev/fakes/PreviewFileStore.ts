@@ -23,7 +23,7 @@ export class PreviewFileStore extends FakeFileStore {
   }
 
   override resolveUri(path: string): string {
-    return this.contents.get(path)?.url ?? super.resolveUri(path);
+    return this.contents.get(path)?.url ?? 'data:,';
   }
 
   override deleteFile(path: string): void {

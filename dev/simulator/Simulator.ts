@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { LatLon } from '../../src/types/geo';
 import type { Services } from '../../src/types/services';
 import { BYTES_PER_GB } from '../../src/utils/units';
@@ -29,6 +31,7 @@ function yieldToBrowser(): Promise<unknown> {
 
 /** Acts on the world around the app. The controls and the browser tests both use it. */
 export class Simulator {
+  readonly isFastForwarding = createStore(() => false);
   private isCameraAvailable = true;
 
   constructor(
@@ -52,11 +55,13 @@ export class Simulator {
 
   /** Skips up to `durationS`, second by second, and stops early once `isDone` is true. */
   async fastForward(durationS: number, isDone: () => boolean = () => false): Promise<void> {
+    this.isFastForwarding.setState(true);
     for (let second = 0; second < durationS && !isDone(); second += 1) {
       this.adapters.clock.skipTime(1000);
       await yieldToBrowser();
       await this.adapters.recorder.captureFrame();
     }
+    this.isFastForwarding.setState(false);
   }
 
   finishClip(): Promise<void> {
