@@ -7,6 +7,8 @@ import { createLocationSource, defineLocationTask } from './location';
 /** Refuses and delivers as the Android module of expo-location does. */
 const os = vi.hoisted(() => ({
   isVisible: true,
+  isLocationOn: true,
+  settingsDialogCount: 0,
   hasBackgroundPermission: false,
   taskOptions: null,
   watchers: new Set(),
@@ -17,6 +19,7 @@ vi.mock('expo-task-manager', () => ({ defineTask: vi.fn() }));
 vi.mock('expo-location', () => ({
   Accuracy: { BestForNavigation: 6 },
   ActivityType: { OtherNavigation: 4 },
+  hasServicesEnabledAsync: async () => os.isLocationOn,
   hasStartedLocationUpdatesAsync: async () => os.taskOptions !== null,
   async startLocationUpdatesAsync(_name, options) {
     const isAllowed = options.foregroundService ? os.isVisible : os.hasBackgroundPermission;
@@ -26,7 +29,8 @@ vi.mock('expo-location', () => ({
   async stopLocationUpdatesAsync() {
     os.taskOptions = null;
   },
-  async watchPositionAsync(_options, watcher) {
+  async watchPositionAsync(options, watcher) {
+    if (!os.isLocationOn && options.mayShowUserSettingsDialog !== false) os.settingsDialogCount++;
     os.watchers.add(watcher);
     return { remove: () => os.watchers.delete(watcher) };
   },
@@ -48,11 +52,12 @@ function createSource() {
   const source = createLocationSource({ device, reportError: vi.fn() });
   const fixes = [];
   source.subscribe((fix) => fixes.push(fix));
-  return { source, fixes };
+  return { source, fixes, device };
 }
 
 beforeEach(() => {
   Object.assign(os, { isVisible: true, hasBackgroundPermission: false, taskOptions: null });
+  Object.assign(os, { isLocationOn: true, settingsDialogCount: 0 });
   os.watchers.clear();
 });
 
@@ -71,6 +76,40 @@ describe('the location source', () => {
     await source.setTrackingMode('background');
     deliverLocation();
     expect(fixes).toHaveLength(1);
+  });
+
+  it('adds the foreground service to a task once the app is visible', async () => {
+    Object.assign(os, { isVisible: false, hasBackgroundPermission: true });
+    const { source, device } = createSource();
+    await source.setTrackingMode('background');
+    os.isVisible = true;
+    device.setState({ isForeground: true });
+    expect(os.taskOptions.foregroundService).toBeDefined();
+  });
+
+  it('does not restart a stopped task when the app becomes visible', async () => {
+    Object.assign(os, { isVisible: false, hasBackgroundPermission: true });
+    const { source, device } = createSource();
+    await source.setTrackingMode('background');
+    await source.setTrackingMode('off');
+    os.isVisible = true;
+    device.setState({ isForeground: true });
+    expect(os.taskOptions).toBeNull();
+  });
+
+  it('rejects background tracking while location is off, so that it is retried', async () => {
+    os.isLocationOn = false;
+    const { source } = createSource();
+    await expect(source.setTrackingMode('background')).rejects.toThrow('services are off');
+  });
+
+  it('offers to turn on location only once', async () => {
+    os.isLocationOn = false;
+    const { source } = createSource();
+    await source.setTrackingMode('foreground');
+    await source.setTrackingMode('off');
+    await source.setTrackingMode('foreground');
+    expect(os.settingsDialogCount).toBe(1);
   });
 
   it('reports a refused task and still delivers once the app is visible', async () => {

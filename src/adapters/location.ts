@@ -55,13 +55,16 @@ export function createLocationSource({
   reportError,
 }: Pick<Adapters, 'device' | 'reportError'>): LocationSource {
   let watcher: Location.LocationSubscription | null = null;
+  let isFirstWatcher = true;
+  let isTaskWithoutService = false;
   // The OS restores the task of a killed process, which would keep GPS on with no drive.
   const initialCleanup = stopLocationTask().catch(reportError);
 
   async function startWatcher(): Promise<void> {
-    watcher ??= await Location.watchPositionAsync(UPDATE_OPTIONS, (location) =>
-      locations.emit(location),
-    );
+    // Android's "turn on location" dialog pauses the app, so closing it starts another watcher.
+    const options = { ...UPDATE_OPTIONS, mayShowUserSettingsDialog: isFirstWatcher };
+    isFirstWatcher = false;
+    watcher ??= await Location.watchPositionAsync(options, (location) => locations.emit(location));
   }
 
   function stopWatcher(): void {
@@ -72,7 +75,11 @@ export function createLocationSource({
   /** When the task is refused, fixes still arrive while the app is visible. */
   async function startBackgroundTracking(): Promise<void> {
     try {
-      await startLocationTask(device.getState().isForeground);
+      // Android would accept the task and deliver nothing, even once location is turned on.
+      if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location services are off');
+      const { isForeground } = device.getState();
+      await startLocationTask(isForeground);
+      isTaskWithoutService = !isForeground && Platform.OS === 'android';
     } catch (error) {
       await startWatcher();
       throw error;
@@ -80,8 +87,16 @@ export function createLocationSource({
     stopWatcher();
   }
 
+  // Without a foreground service, Android limits an app in the background to a few fixes an hour.
+  device.subscribe(({ isForeground }) => {
+    if (!isForeground || !isTaskWithoutService) return;
+    isTaskWithoutService = false;
+    startLocationTask(true).catch(reportError);
+  });
+
   return {
     async setTrackingMode(mode) {
+      isTaskWithoutService = false;
       await initialCleanup;
       if (mode === 'background') return startBackgroundTracking();
       await stopLocationTask();

@@ -59,6 +59,16 @@ describe('the permission gateway', () => {
     expect(await permissionGateway.requestPermission(name)).toBe('denied');
   });
 
+  it.each([
+    ['granted', { android: { accuracy: 'fine' } }],
+    ['denied', { android: { accuracy: 'coarse' } }],
+    ['granted', { ios: { accuracy: 'full' } }],
+    ['blocked', { ios: { accuracy: 'reduced' } }],
+  ])('reports location as %s with %j', async (expected, details) => {
+    calls.location.get.mockResolvedValueOnce({ ...RESPONSES.granted, ...details });
+    expect(await permissionGateway.getPermission('location')).toBe(expected);
+  });
+
   it('requests add-only access to Photos', async () => {
     calls.photos.request.mockResolvedValueOnce(RESPONSES.granted);
     await permissionGateway.requestPermission('photos');

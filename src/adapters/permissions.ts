@@ -11,6 +11,18 @@ type PermissionCall = () => Promise<PermissionResponse>;
 
 const IS_PHOTOS_WRITE_ONLY = true;
 
+/**
+ * An approximate position is off by kilometres, which is no use for directions or on a clip. Android
+ * offers precise location on the next request; iOS only in its settings.
+ */
+function requirePreciseLocation(response: Location.LocationPermissionResponse): PermissionResponse {
+  if (!response.granted) return response;
+  if (response.android?.accuracy === 'coarse') return { ...response, granted: false };
+  if (response.ios?.accuracy === 'reduced')
+    return { ...response, granted: false, canAskAgain: false };
+  return response;
+}
+
 const PERMISSION_CALLS: Record<PermissionName, { get: PermissionCall; request: PermissionCall }> = {
   camera: { get: Camera.getCameraPermissionsAsync, request: Camera.requestCameraPermissionsAsync },
   microphone: {
@@ -18,8 +30,8 @@ const PERMISSION_CALLS: Record<PermissionName, { get: PermissionCall; request: P
     request: Camera.requestMicrophonePermissionsAsync,
   },
   location: {
-    get: Location.getForegroundPermissionsAsync,
-    request: Location.requestForegroundPermissionsAsync,
+    get: () => Location.getForegroundPermissionsAsync().then(requirePreciseLocation),
+    request: () => Location.requestForegroundPermissionsAsync().then(requirePreciseLocation),
   },
   backgroundLocation: {
     get: Location.getBackgroundPermissionsAsync,
