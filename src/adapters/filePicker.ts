@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+import { AndroidSupport } from '../../modules/dash-recorder/androidSupport';
 import type { ExternalFile, FilePicker } from '../types/files';
 
 function openExternalFile(uri: string, name?: string): ExternalFile {
@@ -22,5 +23,9 @@ export const filePicker: FilePicker = {
     const [{ uri, name }] = result.assets;
     return openExternalFile(uri, name);
   },
-  openFile: async (uri) => openExternalFile(uri),
+  async openFile(uri) {
+    // The other app's provider may refuse the query and still serve the content.
+    const displayName = await AndroidSupport?.getDisplayName(uri).catch(() => null);
+    return openExternalFile(uri, displayName ?? undefined);
+  },
 };

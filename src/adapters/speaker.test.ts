@@ -6,6 +6,7 @@ import { createSpeaker } from './speaker';
 
 vi.mock('expo-speech', () => ({ speak: vi.fn(), stop: async () => {} }));
 vi.mock('../../modules/dash-recorder', () => ({ DashRecorder: { setAudioDucking: vi.fn() } }));
+vi.mock('../../modules/dash-recorder/androidSupport', () => ({ AndroidSupport: null }));
 
 const isDucking = () => vi.mocked(DashRecorder.setAudioDucking).mock.lastCall[0];
 
@@ -14,7 +15,7 @@ function startUtterance(speaker = createSpeaker({ reportError: vi.fn() })) {
   return { speaker, ending, callbacks: vi.mocked(speak).mock.lastCall[1] };
 }
 
-describe('the speaker', () => {
+describe('the speaker on iOS', () => {
   it.each(['onDone', 'onStopped', 'onError'])('lowers other audio until %s', async (callback) => {
     const { ending, callbacks } = startUtterance();
     expect(isDucking()).toBe(true);

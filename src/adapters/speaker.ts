@@ -1,6 +1,7 @@
 import { speak, stop } from 'expo-speech';
 
 import { DashRecorder } from '../../modules/dash-recorder';
+import { AndroidSupport } from '../../modules/dash-recorder/androidSupport';
 import type { Adapters } from '../types/adapters';
 import type { Speaker } from '../types/device';
 
@@ -17,23 +18,30 @@ export function createSpeaker({ reportError }: Pick<Adapters, 'reportError'>): S
     resolve();
   }
 
+  function startUtterance(text: string, handleEnd: () => void): void {
+    if (AndroidSupport) {
+      AndroidSupport.speakText(text, LANGUAGE).catch(reportError).finally(handleEnd);
+      return;
+    }
+    speak(text, {
+      language: LANGUAGE,
+      // iOS then lowers other audio, and leaves the microphone's session alone.
+      useApplicationAudioSession: false,
+      onDone: handleEnd,
+      onStopped: handleEnd,
+      onError: handleEnd,
+    });
+  }
+
   return {
     speakText: (text) =>
       new Promise((resolve) => {
-        const handleEnd = (): void => endUtterance(resolve);
         utterances.add(resolve);
         DashRecorder.setAudioDucking(true);
-        speak(text, {
-          language: LANGUAGE,
-          // On iOS the system then lowers other audio, and leaves the microphone's session alone.
-          useApplicationAudioSession: false,
-          onDone: handleEnd,
-          onStopped: handleEnd,
-          onError: handleEnd,
-        });
+        startUtterance(text, () => endUtterance(resolve));
       }),
     stopSpeaking() {
-      stop().catch(reportError);
+      (AndroidSupport ? AndroidSupport.stopSpeaking() : stop()).catch(reportError);
       // An utterance that had not started, or whose engine has shut down, gets no callback.
       [...utterances].forEach(endUtterance);
     },
