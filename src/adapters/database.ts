@@ -1,7 +1,7 @@
 import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { reloadAppAsync } from 'expo';
 import { File, Paths } from 'expo-file-system';
-import { openDatabaseSync } from 'expo-sqlite';
+import { openDatabaseSync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
 import type { Adapters } from '../types/adapters';
 
@@ -9,6 +9,22 @@ import type { Adapters } from '../types/adapters';
 const DATABASE_DIRECTORY = 'SQLite';
 const DATABASE_NAME = 'wayreel.db';
 const FILE_SUFFIXES = ['', '-wal', '-shm'];
+
+/**
+ * Drizzle prepares a statement for every query and never finalizes it, so native memory would grow
+ * with each one. `prepareSync` is the only method that its driver calls.
+ */
+function createCachingClient(connection: SQLiteDatabase): SQLiteDatabase {
+  const statements = new Map<string, SQLiteStatement>();
+
+  function prepareSync(sql: string): SQLiteStatement {
+    const statement = statements.get(sql) ?? connection.prepareSync(sql);
+    statements.set(sql, statement);
+    return statement;
+  }
+
+  return { prepareSync } as SQLiteDatabase;
+}
 
 export function openAppDatabase({
   clock,
@@ -25,5 +41,5 @@ export function openAppDatabase({
     await reloadAppAsync('The database was replaced');
   }
 
-  return { database: drizzle(connection), replaceDatabase };
+  return { database: drizzle(createCachingClient(connection)), replaceDatabase };
 }
