@@ -1,6 +1,7 @@
 import { type MapState, MapView, MarkerView } from '@rnmapbox/maps';
-import { type ComponentProps, type ReactElement, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ComponentProps, type ReactElement, useRef, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { SafeAreaListener } from 'react-native-safe-area-context';
 
 import { LINE_HIT_RADIUS_PX } from '../../components/map/lineLayers';
 import { toCoordinate, toLatLon } from '../../components/map/mercator';
@@ -30,10 +31,23 @@ function MapboxMarker({ marker }: { marker: MapMarker }): ReactElement {
   );
 }
 
+type CornerOffset = MapViewProps['attributionOffset'];
+
+/** iOS measures the position from the map's safe area, and Android from its edges. */
+function getLogoPosition(offset: CornerOffset, safeAreaInsets: CornerOffset): CornerOffset {
+  if (Platform.OS !== 'ios') return offset;
+  return {
+    left: Math.max(0, offset.left - safeAreaInsets.left),
+    bottom: Math.max(0, offset.bottom - safeAreaInsets.bottom),
+  };
+}
+
 export function MapboxMap(props: MapViewProps): ReactElement {
   const { cameraMove, layers, isInteractive, attributionOffset, onLinePress } = props;
   const mapRef = useRef<MapView>(null);
   const hasGestureMovedRef = useRef(false);
+  const [safeAreaInsets, setSafeAreaInsets] = useState({ left: 0, bottom: 0 });
+  const logoPosition = getLogoPosition(attributionOffset, safeAreaInsets);
 
   async function reportLinePress({ properties }: PressFeature): Promise<void> {
     if (!onLinePress) return;
@@ -62,31 +76,33 @@ export function MapboxMap(props: MapViewProps): ReactElement {
   }
 
   return (
-    <MapView
-      ref={mapRef}
-      style={styles.map}
-      styleURL={props.isDark ? DARK_STYLE_URL : LIGHT_STYLE_URL}
-      projection="mercator"
-      // Android's SurfaceView ignores rounded corners and the stacking order of an inset.
-      surfaceView={false}
-      scrollEnabled={isInteractive}
-      zoomEnabled={isInteractive}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      scaleBarEnabled={false}
-      logoPosition={attributionOffset}
-      attributionPosition={{ ...attributionOffset, left: attributionOffset.left + LOGO_WIDTH }}
-      onPress={reportLinePress}
-      onLongPress={({ geometry }) => props.onLongPress?.(toLatLon(geometry.coordinates))}
-      onCameraChanged={reportGestureMove}
-      onMapIdle={reportGestureEnd}
-    >
-      {cameraMove && <MapboxCamera move={cameraMove} />}
-      <MapboxLines sources={props.sources} layers={layers} />
-      {props.markers.map((marker) => (
-        <MapboxMarker key={marker.id} marker={marker} />
-      ))}
-    </MapView>
+    <SafeAreaListener onChange={({ insets }) => setSafeAreaInsets(insets)}>
+      <MapView
+        ref={mapRef}
+        style={styles.map}
+        styleURL={props.isDark ? DARK_STYLE_URL : LIGHT_STYLE_URL}
+        projection="mercator"
+        // Android's SurfaceView ignores rounded corners and the stacking order of an inset.
+        surfaceView={false}
+        scrollEnabled={isInteractive}
+        zoomEnabled={isInteractive}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        scaleBarEnabled={false}
+        logoPosition={logoPosition}
+        attributionPosition={{ ...logoPosition, left: logoPosition.left + LOGO_WIDTH }}
+        onPress={reportLinePress}
+        onLongPress={({ geometry }) => props.onLongPress?.(toLatLon(geometry.coordinates))}
+        onCameraChanged={reportGestureMove}
+        onMapIdle={reportGestureEnd}
+      >
+        {cameraMove && <MapboxCamera move={cameraMove} />}
+        <MapboxLines sources={props.sources} layers={layers} />
+        {props.markers.map((marker) => (
+          <MapboxMarker key={marker.id} marker={marker} />
+        ))}
+      </MapView>
+    </SafeAreaListener>
   );
 }
 

@@ -127,6 +127,14 @@ describe('drawing', () => {
     });
   });
 
+  it('subtracts the safe area inset that iOS adds to the logo position', async () => {
+    await renderMap();
+
+    fireEvent(getMapbox(), 'insetsChange', { nativeEvent: { insets: { left: 0, bottom: 34 } } });
+
+    expect(getMapbox()).toHaveProp('logoPosition', { left: 8, bottom: 166 });
+  });
+
   it('converts a camera move', async () => {
     await renderMap();
 
