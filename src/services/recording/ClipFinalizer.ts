@@ -10,7 +10,7 @@ import { type DriveTimers, TimeoutError } from './DriveTimers';
 import type { FinishedFile } from './LiveClip';
 
 const CLOSE_TIMEOUT_MS = 20_000;
-/** On Android a probe rewrites the file, which can be 2 GB. */
+/** A probe decodes a frame, which can be slow at 4K on a hot phone that is still recording. */
 const PROBE_TIMEOUT_MS = 120_000;
 
 interface Dependencies extends Pick<Adapters, 'files' | 'recorder' | 'reportError'> {
