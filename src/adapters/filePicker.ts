@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { AndroidSupport } from '../../modules/dash-recorder/androidSupport';
@@ -9,6 +9,13 @@ function openExternalFile(uri: string, name?: string): ExternalFile {
   const file = new File(uri);
   if (!file.exists) throw new Error(`uri must name a readable file, received ${uri}`);
   return { uri, name: name ?? file.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+}
+
+/** iOS copies a file from another app into the inbox, which it never empties, unlike the cache. */
+async function openInboxFile(uri: string): Promise<ExternalFile> {
+  const file = new File(uri);
+  await file.move(Paths.cache, { overwrite: true });
+  return openExternalFile(file.uri);
 }
 
 export const filePicker: FilePicker = {
@@ -24,6 +31,7 @@ export const filePicker: FilePicker = {
     return openExternalFile(uri, name);
   },
   async openFile(uri) {
+    if (Platform.OS === 'ios' && uri.includes('/Documents/Inbox/')) return openInboxFile(uri);
     // The other app's provider may refuse the query and still serve the content.
     const displayName = await AndroidSupport?.getDisplayName(uri).catch(() => null);
     return openExternalFile(uri, displayName ?? undefined);

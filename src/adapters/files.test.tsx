@@ -100,6 +100,13 @@ describe('the file picker', () => {
     expect((await filePicker.openFile(uri)).name).toBe('Col du Galibier.gpx');
   });
 
+  it('moves a handed-over file out of the inbox', async () => {
+    const { uri } = writeFile('Inbox/Alps.gpx', 'abc');
+    const file = await filePicker.openFile(uri);
+    expect(fileStore.listFileNames('Inbox')).toEqual([]);
+    expect([...(await file.readBytes())]).toEqual([97, 98, 99]);
+  });
+
   it('rejects a handed-over file that is gone', async () => {
     await expect(filePicker.openFile('file:///gone.gpx')).rejects.toThrow('readable file');
   });
