@@ -1,4 +1,5 @@
 import initSqlJs from 'sql.js';
+import sqlJsWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { version } from '../../package.json';
@@ -65,7 +66,7 @@ export async function createPreviewAdapters({
   store,
 }: Dependencies): Promise<PreviewAdapters> {
   const [sqlJs, files, regionBytes] = await Promise.all([
-    initSqlJs({ locateFile: () => require('sql.js/dist/sql-wasm-browser.wasm') }),
+    initSqlJs({ locateFile: () => sqlJsWasmUrl }),
     PreviewFileStore.load(),
     Promise.all(regions.map(fetchRegion)),
   ]);
