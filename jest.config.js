@@ -2,7 +2,14 @@ const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/jest-preset');
 
 // Jest transforms these packages because they publish ES modules only.
-const ESM_PACKAGES = ['@exodus/bytes', 'encoding-sniffer', 'cheap-ruler', 'flatbush', 'flatqueue'];
+const ESM_PACKAGES = [
+  '@exodus/bytes',
+  'encoding-sniffer',
+  'cheap-ruler',
+  'flatbush',
+  'flatqueue',
+  '@iternio/react-native-auto-play',
+];
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
 function createProject(displayName, preset, testMatch) {

@@ -34,6 +34,14 @@ body.stage {
   scrollbar-color: #454d7c transparent;
 }
 
+/* The head unit stays in view while the controls scroll. */
+#car-display {
+  position: sticky;
+  top: 0;
+  z-index: 1;
+  background: #23263a;
+}
+
 /* react-native-safe-area-context reads the insets from the padding of this hidden element. */
 body > div[style*='safe-area-inset'] {
   padding: 54px 0 30px !important;

@@ -5,11 +5,12 @@ import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 import { afterAll, describe, expect, it } from 'vitest';
 
+import { findSyntaxErrors } from '../scripts/findSyntaxErrors';
 import { PROJECT_DIRECTORY } from '../scripts/nativeSources';
 import { prebuildProject } from '../scripts/prebuildProject';
 
 // Prebuild takes seconds, so every test of the generated projects belongs in this file.
-const project = prebuildProject();
+const project = prebuildProject({ WAYREEL_CARPLAY: '0' });
 afterAll(project.deleteProject);
 
 const readProjectFile = (file) => readFileSync(path.join(project.directory, file), 'utf8');
@@ -49,6 +50,11 @@ describe('the iOS project', () => {
     expect(plist.parse(readProjectFile('ios/Wayreel/Wayreel.entitlements'))).toEqual({});
   });
 
+  it('has no scenes and no CarPlay code', () => {
+    expect(infoPlist.UIApplicationSceneManifest).toBeUndefined();
+    expect(readProjectFile('ios/Wayreel/AppDelegate.swift')).not.toMatch(/Autoplay|Scene/i);
+  });
+
   it('supports all four orientations', () => {
     expect(infoPlist.UISupportedInterfaceOrientations).toHaveLength(4);
   });
@@ -63,6 +69,52 @@ describe('the iOS project', () => {
       openedTypes.includes(type.UTTypeIdentifier),
     ).flatMap((type) => type.UTTypeTagSpecification['public.filename-extension']);
     expect(extensions).toEqual(['gpx', 'tcx']);
+  });
+});
+
+describe('the iOS project with CarPlay', () => {
+  const carPlayProject = prebuildProject({ WAYREEL_CARPLAY: '1' });
+  afterAll(carPlayProject.deleteProject);
+
+  const getPath = (file) => path.join(carPlayProject.directory, 'ios', file);
+  const readIosFile = (file) => readFileSync(getPath(file), 'utf8');
+  const appDelegate = readIosFile('Wayreel/AppDelegate.swift');
+  const { UIApplicationSceneManifest } = plist.parse(readIosFile('Wayreel/Info.plist'));
+  const getDelegateName = (role) =>
+    UIApplicationSceneManifest.UISceneConfigurations[role][0].UISceneDelegateClassName;
+
+  it('has the navigation entitlement only', () => {
+    expect(plist.parse(readIosFile('Wayreel/Wayreel.entitlements'))).toEqual({
+      'com.apple.developer.carplay-maps': true,
+    });
+  });
+
+  it("gives the car's scene to a class of the library", () => {
+    const name = getDelegateName('CPTemplateApplicationSceneSessionRoleApplication');
+    const source = `node_modules/@iternio/react-native-auto-play/ios/scenes/${name}.swift`;
+    expect(readProjectFile(source)).toContain(`@objc(${name})`);
+  });
+
+  it("gives the phone's scene to a delegate that passes the launch URL on to Expo", () => {
+    const name = getDelegateName('UIWindowSceneSessionRoleApplication');
+    expect(appDelegate).toContain(`@objc(${name})\nclass ${name}: ExpoAppSceneDelegate`);
+    expect(appDelegate).toContain('openURLContexts: connectionOptions.urlContexts');
+  });
+
+  it("provides the car's root view", () => {
+    expect(appDelegate).toContain('@objc func getRootViewForAutoplay(moduleName: String, initial');
+  });
+
+  it("keeps the splash screen off the car's root view", () => {
+    expect(appDelegate).toMatch(/func customize\(.*\n.*moduleName != "AutoPlayRoot"/);
+  });
+
+  it('has an app delegate that parses', () => {
+    expect(findSyntaxErrors('swift', [getPath('Wayreel/AppDelegate.swift')])).toEqual([]);
+  });
+
+  it('bundles the icon font', () => {
+    expect(readIosFile('Wayreel.xcodeproj/project.pbxproj')).toContain('Ionicons.ttf in Resources');
   });
 });
 
@@ -130,6 +182,19 @@ describe('the Android project', async () => {
       'android:exported': 'false',
       'android:foregroundServiceType': 'camera|microphone|location',
     });
+  });
+
+  it('requires the car API level of the trip preview', () => {
+    expect(application['meta-data'].map(({ $ }) => $)).toContainEqual({
+      'android:name': 'androidx.car.app.minCarApiLevel',
+      'android:value': '7',
+      'tools:replace': 'android:value',
+    });
+  });
+
+  it("has the car display's icon font as a resource", () => {
+    const fontPath = path.join(project.directory, 'android/app/src/main/res/font/ionicons.ttf');
+    expect(existsSync(fontPath)).toBe(true);
   });
 
   it('turns backup off', () => {

@@ -15,7 +15,7 @@ export interface PrebuiltProject {
 }
 
 /** Generates both native projects in a temporary copy, because prebuild edits package.json. */
-export function prebuildProject(): PrebuiltProject {
+export function prebuildProject(env: Record<string, string> = {}): PrebuiltProject {
   const directory = mkdtempSync(path.join(tmpdir(), 'wayreel-prebuild-'));
   const deleteProject = (): void => rmSync(directory, { recursive: true });
   try {
@@ -25,7 +25,7 @@ export function prebuildProject(): PrebuiltProject {
     }
     const dependencies = path.join(PROJECT_DIRECTORY, 'node_modules');
     symlinkSync(dependencies, path.join(directory, 'node_modules'), 'junction');
-    runExpo(['prebuild', '--no-install', '--platform', 'all'], directory);
+    runExpo(['prebuild', '--no-install', '--platform', 'all'], directory, env);
   } catch (error) {
     deleteProject();
     throw error;

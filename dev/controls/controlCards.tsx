@@ -22,9 +22,14 @@ const PERMISSION_LABELS: Record<PermissionName, string> = {
 
 export function DrivingCard({ simulator }: CardProps): ReactElement {
   const { car, store } = simulator;
-  const { driving, speedKmh, hasGpsSignal } = useStore(store);
+  const { driving, speedKmh, hasGpsSignal, isCarConnected } = useStore(store);
   return (
     <ControlCard title="Driving">
+      <SwitchRow
+        label="Car display connected"
+        isOn={isCarConnected}
+        onChange={(isOn) => store.setState({ isCarConnected: isOn })}
+      />
       <Choice
         label="During a drive"
         options={[

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,6 +10,9 @@ import type { DrawScene } from '../scene/sceneCanvas';
 import type { Simulator } from '../simulator/Simulator';
 import { createPreviewViews } from './createPreviewViews';
 import { SystemBars } from './SystemBars';
+
+/** Rendering the router again would remount every screen, which leaving a real app does not do. */
+const MemoizedApp = memo(App);
 
 interface PhoneProps {
   simulator: Simulator;
@@ -38,7 +41,7 @@ export function Phone({ simulator, drawScene }: PhoneProps): ReactElement {
   }, [simulator, drawScene, hasMapToken]);
   return (
     <AppProviders services={simulator.services} views={views}>
-      <App services={simulator.services} views={views} />
+      <MemoizedApp services={simulator.services} views={views} />
       {!isForeground && <HomeScreen onOpenApp={() => device.setState({ isForeground: true })} />}
       <SystemBars />
     </AppProviders>

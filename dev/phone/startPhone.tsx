@@ -3,8 +3,10 @@ import { loadAsync } from 'expo-font';
 import type { ComponentType } from 'react';
 import { AppRegistry, TextInput } from 'react-native';
 
+import { createCarDisplay } from '../../src/services/carDisplay/createCarDisplay';
 import { createRegionProviders, createServices } from '../../src/services/createServices';
 import { fontFiles } from '../../src/theme/fontFiles';
+import { HeadUnit } from '../car/HeadUnit';
 import { SimulatorControls } from '../controls/SimulatorControls';
 import { createPreviewAdapters } from '../fakes/createPreviewAdapters';
 import { createPreviewProviders } from '../fakes/createPreviewProviders';
@@ -44,9 +46,15 @@ export async function startPhone(): Promise<void> {
     createPreviewProviders(createRegionProviders(dependencies), store),
   );
   const simulator = new Simulator(adapters, services, store, car, manifest);
+  const carDisplay = createCarDisplay(services);
+  carDisplay.setConnected(store.getState().isCarConnected);
+  store.subscribe(({ isCarConnected }, previous) => {
+    if (isCarConnected !== previous.isCarConnected) carDisplay.setConnected(isCarConnected);
+  });
 
   registerRootComponent(() => <Phone simulator={simulator} drawScene={drawScene} />);
   renderOnStage('controls', () => <SimulatorControls simulator={simulator} />);
+  renderOnStage('car-display', () => <HeadUnit carDisplay={carDisplay} simulator={simulator} />);
   await services.startup.startApp();
 
   const { directions } = createRegionProviders({ regions: services.regions, clock });

@@ -14,6 +14,7 @@ export interface SimulatorState {
   driving: 'follow' | 'wander' | 'stop';
   speedKmh: number;
   hasGpsSignal: boolean;
+  isCarConnected: boolean;
   /** Where the car was when the app last closed. */
   lastPosition: LatLon | null;
   permissions: PermissionState;
@@ -38,6 +39,7 @@ export function createSimulatorStore(): SimulatorStore {
         driving: 'follow',
         speedKmh: 50,
         hasGpsSignal: true,
+        isCarConnected: false,
         lastPosition: null,
         permissions: createPermissionState('undetermined'),
         promptAnswer: 'granted',

@@ -3,11 +3,31 @@ import type { LatLon } from './geo';
 export const MAX_WAYPOINT_COUNT = 25;
 
 /** `roundabout` is at the entry. `roundaboutExit` follows it, where the route leaves the circle. */
-export const MANEUVER_TYPES = ['depart', 'turn', 'fork', 'onRamp', 'offRamp', 'merge', 'roundabout', 'roundaboutExit', 'ferry', 'arrive'] as const;
+export const MANEUVER_TYPES = [
+  'depart',
+  'turn',
+  'fork',
+  'onRamp',
+  'offRamp',
+  'merge',
+  'roundabout',
+  'roundaboutExit',
+  'ferry',
+  'arrive',
+] as const;
 
 export type ManeuverType = (typeof MANEUVER_TYPES)[number];
 
-export const MANEUVER_MODIFIERS = ['straight', 'slightLeft', 'left', 'sharpLeft', 'slightRight', 'right', 'sharpRight', 'uturn'] as const;
+export const MANEUVER_MODIFIERS = [
+  'straight',
+  'slightLeft',
+  'left',
+  'sharpLeft',
+  'slightRight',
+  'right',
+  'sharpRight',
+  'uturn',
+] as const;
 
 export type ManeuverModifier = (typeof MANEUVER_MODIFIERS)[number];
 

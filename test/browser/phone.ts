@@ -1,4 +1,4 @@
-import { test as baseTest, expect, type Page } from '@playwright/test';
+import { test as baseTest, expect, type Frame, type Page } from '@playwright/test';
 
 import type {} from '../../dev/simulator/Simulator';
 import type { SimulatorState } from '../../dev/simulator/simulatorStore';
@@ -43,14 +43,14 @@ interface OpenPhoneOptions {
   simulator?: Partial<SimulatorState>;
 }
 
-export async function waitForApp(page: Page) {
+export async function waitForApp(page: Page | Frame) {
   await page.waitForFunction(() => window.simulator !== undefined, null, { timeout: 60_000 });
 }
 
-/** Opens the phone's page alone, without the frame and controls, on 10 January 2027 at 14:09. */
-export async function openPhone(
+/** Stores the state that the preview starts from, on 10 January 2027 at 14:09. */
+export async function seedPreview(
   page: Page,
-  { path = '/', isFirstLaunch = false, simulator }: OpenPhoneOptions = {},
+  { isFirstLaunch = false, simulator }: OpenPhoneOptions,
 ) {
   const permissions = createPermissionState(isFirstLaunch ? 'undetermined' : 'granted');
   const settings = { storageLimitGB: 20, isLimitConfirmed: true, hasCompletedOnboarding: true };
@@ -60,11 +60,16 @@ export async function openPhone(
     ...(isFirstLaunch ? {} : { 'wayreel.settings': JSON.stringify(settings) }),
   };
   await page.addInitScript((values) => {
-    window.name = 'phone';
     for (const [key, value] of Object.entries(values)) {
       if (localStorage.getItem(key) === null) localStorage.setItem(key, value);
     }
   }, storedValues);
+}
+
+/** Opens the phone's page alone, without the frame and controls. */
+export async function openPhone(page: Page, { path = '/', ...options }: OpenPhoneOptions = {}) {
+  await seedPreview(page, options);
+  await page.addInitScript(() => void (window.name = 'phone'));
   await page.setViewportSize(PHONE_SIZE);
   await page.goto(path, { timeout: 170_000 });
   await waitForApp(page);
@@ -78,11 +83,11 @@ export function openTab(page: Page, name: 'Map' | 'Routes' | 'Library' | 'Settin
   return page.getByRole('tab', { name }).click();
 }
 
-export function setSimulatorState(page: Page, state: Partial<SimulatorState>) {
+export function setSimulatorState(page: Page | Frame, state: Partial<SimulatorState>) {
   return page.evaluate((changes) => window.simulator.store.setState(changes), state);
 }
 
-export function fastForward(page: Page, durationS: number) {
+export function fastForward(page: Page | Frame, durationS: number) {
   return page.evaluate((seconds) => window.simulator.fastForward(seconds), durationS);
 }
 

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Frame, Page } from '@playwright/test';
 
 import { expect, pressButton } from './phone';
 
@@ -21,7 +21,7 @@ export async function openRoutePreview(page: Page) {
   await expect(page.getByRole('radio').first()).toBeVisible();
 }
 
-export function fastForwardUntilStatus(page: Page, status: string, maxDurationS: number) {
+export function fastForwardUntilStatus(page: Page | Frame, status: string, maxDurationS: number) {
   return page.evaluate(
     ({ status, maxDurationS }) => {
       const { store } = window.simulator.services.guidance;

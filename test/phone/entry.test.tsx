@@ -5,6 +5,7 @@ import { AppRegistry, Platform } from 'react-native';
 
 import { strings } from '../../src/i18n';
 import { flushPromises } from '../fakes/FakeClock';
+import { carHost } from './fakeCarHost';
 import { loadSqlite } from './fakeExpoSqlite';
 
 const mockGetPermission = async () => ({ status: 'undetermined', granted: false });
@@ -45,6 +46,7 @@ jest.mock('expo-notifications', () => ({
 }));
 jest.mock('expo-sensors', () => ({}));
 jest.mock('@rnmapbox/maps', () => ({}));
+jest.mock('react-native-nitro-modules', () => require('./fakeCarHost'));
 jest.mock('expo-sqlite', () => jest.requireActual('./fakeExpoSqlite'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -69,6 +71,12 @@ describe(`the phone entry on ${Platform.OS}`, () => {
     await act(flushPromises);
     expect(screen.getByText(strings.onboarding.welcome.detail)).toBeOnTheScreen();
     expect(warn.mock.calls).toEqual([]);
+  });
+
+  it('shows the map when a car connects', async () => {
+    carHost.connect();
+    await act(flushPromises);
+    expect(carHost.stack.map(({ kind }) => kind)).toEqual(['map']);
   });
 
   it('defines the location task while the bundle loads', () => {

@@ -5,10 +5,10 @@ import { expect, LANDSCAPE_SIZE, PHONE_SIZE } from '../browser/phone';
 const SMALL_PHONE_SIZE = { width: 320, height: 640 };
 const LARGE_TEXT_SCALE = 1.3;
 const MIN_TOUCH_SIZE = 48;
-const HIDE_DEVELOPER_OVERLAYS =
+export const HIDE_DEVELOPER_OVERLAYS =
   '.__expo_fast_refresh, #error-toast, #error-overlay { display: none !important }';
 
-async function saveScreenshot(page: Page, fileName: string) {
+export async function waitForMaps(page: Page) {
   await page.waitForTimeout(500);
   // A map that follows the car never becomes idle for long, so a timeout is not a failure.
   await page
@@ -21,6 +21,10 @@ async function saveScreenshot(page: Page, fileName: string) {
       { timeout: 5000 },
     )
     .catch(() => {});
+}
+
+async function saveScreenshot(page: Page, fileName: string) {
+  await waitForMaps(page);
   await page.screenshot({ path: `screenshots/${fileName}.png`, style: HIDE_DEVELOPER_OVERLAYS });
 }
 

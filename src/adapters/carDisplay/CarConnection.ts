@@ -41,7 +41,8 @@ export class CarConnection {
       onDidAppear: () => this.stack.handleDidAppear(0),
       onStopNavigation: () => {
         // Android also reports this when the car disconnects, which must not end guidance.
-        if (!this.isClosed && HybridAutoPlay.isConnected()) this.performAction({ type: 'endRoute' });
+        if (!this.isClosed && HybridAutoPlay.isConnected())
+          this.performAction({ type: 'endRoute' });
       },
     });
     this.panel = new MapPanel(this.template, this.performAction);

@@ -8,7 +8,12 @@ import type {
 } from '@iternio/react-native-auto-play';
 
 import { colorsByScheme } from '../../theme';
-import type { CarButton, CarDisplay, CarHeaderButton, CarMapTemplate } from '../../types/carDisplay';
+import type {
+  CarButton,
+  CarDisplay,
+  CarHeaderButton,
+  CarMapTemplate,
+} from '../../types/carDisplay';
 import { createGlyph } from './carImages';
 
 export type PerformAction = CarDisplay['performAction'];

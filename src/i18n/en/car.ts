@@ -6,9 +6,10 @@ export const car = {
   search: 'Search',
   searchDetail: 'Places, streets and addresses',
   nearby: 'Nearby',
-  nearbyDetail: 'EV charging, fuel, parking, food, rest areas',
+  nearbyDetail: 'Charging, fuel, parking and more',
   importedRoutes: 'Imported routes',
-  followDetail: (distance: string): string => `Follow this route for ${distance}. Start also records.`,
+  followDetail: (distance: string): string =>
+    `Follow this route for ${distance}. Start also records.`,
   resumeDrive: 'Continue your drive',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',

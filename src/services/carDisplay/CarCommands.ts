@@ -94,7 +94,9 @@ export class CarCommands {
   private openScreen(screen: CarScreen, replacedKind = screen.kind): void {
     const { screens } = this.session.getState();
     const index = screens.findIndex(({ kind }) => kind === screen.kind || kind === replacedKind);
-    this.session.setState({ screens: [...(index < 0 ? screens : screens.slice(0, index)), screen] });
+    this.session.setState({
+      screens: [...(index < 0 ? screens : screens.slice(0, index)), screen],
+    });
   }
 
   private goBack(): void {
@@ -166,7 +168,10 @@ export class CarCommands {
     await this.startDrive({ target: screen.request.target, shouldRecord }, overrides);
   }
 
-  private async startDrive(request: DriveRequest, overrides: RecordingOverrides = {}): Promise<void> {
+  private async startDrive(
+    request: DriveRequest,
+    overrides: RecordingOverrides = {},
+  ): Promise<void> {
     this.session.setState({ screens: [], pendingRequest: request });
     const refusal = await this.services.drive.startDrive(request, overrides);
     // A newer start or a disconnection has taken over.

@@ -130,7 +130,11 @@ export function describeScreen(services: Services, screen: CarScreen): CarTempla
       return { kind: 'grid', id, title: text.nearby, buttons: CATEGORY_BUTTONS };
     case 'recents': {
       const { title, emptyTitle } = strings.plan.recents;
-      const emptyMessage = { icon: 'time', title: emptyTitle, detail: text.noRecentsDetail } as const;
+      const emptyMessage = {
+        icon: 'time',
+        title: emptyTitle,
+        detail: text.noRecentsDetail,
+      } as const;
       return { kind: 'list', id, title, ...describeRecents(services, emptyMessage) };
     }
     case 'routes':

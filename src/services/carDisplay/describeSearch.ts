@@ -61,7 +61,9 @@ export function describeSearch(
     joinQuantity(formatter.formatDistance(distanceM));
   const rows = result.places.map((place): CarRow => ({
     label: place.name,
-    detail: [formatDistance(getDistanceM(center, place)), place.address].filter(Boolean).join(' · '),
+    detail: [formatDistance(getDistanceM(center, place)), place.address]
+      .filter(Boolean)
+      .join(' · '),
     icon: getPlaceIcon(place.category),
     action: { type: 'choosePlace', place },
   }));
