@@ -6,13 +6,11 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import { ROUTE_FILE_INFO_PLIST, ROUTE_FILE_INTENT_FILTERS } from './plugins/routeFileTypes';
 import { UNUSED_ANDROID_PERMISSIONS } from './plugins/unusedAndroidPermissions';
-import { withCarDisplay } from './plugins/withCarDisplay';
 import { withoutBackup } from './plugins/withoutBackup';
 import { withoutUnusedCapabilities } from './plugins/withoutUnusedCapabilities';
 import { system } from './src/i18n/en/system';
 
 const APP_ID = process.env.WAYREEL_APP_ID || 'com.wayreel.app';
-const HAS_CARPLAY = process.env.WAYREEL_CARPLAY === '1';
 const PRIMARY_COLOR = '#5558E8';
 const { permissionReasons } = system;
 
@@ -61,6 +59,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     '@rnmapbox/maps',
+    ['./plugins/withCarDisplay.ts', { hasCarPlay: process.env.WAYREEL_CARPLAY === '1' }],
     [
       'expo-splash-screen',
       {
@@ -102,6 +101,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withCarDisplay(withoutUnusedCapabilities(withoutBackup(config)), {
-  hasCarPlay: HAS_CARPLAY,
-});
+export default withoutUnusedCapabilities(withoutBackup(config));

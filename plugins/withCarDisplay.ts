@@ -95,7 +95,7 @@ const withMinCarApiLevel: ConfigPlugin = (config) =>
  * Sets up Android Auto and, with `hasCarPlay`, CarPlay. Signing fails with an entitlement that
  * Apple has not granted, so without `hasCarPlay` the iOS project is left as it is.
  */
-export const withCarDisplay: ConfigPlugin<{ hasCarPlay: boolean }> = (config, { hasCarPlay }) => {
+const withCarDisplay: ConfigPlugin<{ hasCarPlay: boolean }> = (config, { hasCarPlay }) => {
   // Templates draw their icons natively, from a font in the app's resources.
   const fonts = {
     android: {
@@ -109,3 +109,5 @@ export const withCarDisplay: ConfigPlugin<{ hasCarPlay: boolean }> = (config, { 
     ...(hasCarPlay ? [withCarPlayEntitlement, withSceneManifest, withSceneCode] : []),
   ]);
 };
+
+export default withCarDisplay;

@@ -33,11 +33,11 @@ export function useDriveNavigation(): void {
     [drive],
   );
 
-  useEffect(
-    () =>
-      routePreview.store.subscribe(({ destination }, previous) => {
-        if (destination && destination !== previous.destination) showScreen('/route-preview');
-      }),
-    [routePreview],
-  );
+  useEffect(() => {
+    // The car can choose a destination before any phone screen is mounted.
+    if (routePreview.store.getState().destination) showScreen('/route-preview');
+    return routePreview.store.subscribe(({ destination }, previous) => {
+      if (destination && destination !== previous.destination) showScreen('/route-preview');
+    });
+  }, [routePreview]);
 }

@@ -7,7 +7,7 @@ import { runAndRender } from '../screens/renderApp';
 import { connectCarHost, pressTitles } from './connectCarHost';
 import { carHost } from './fakeCarHost';
 
-jest.mock('react-native-nitro-modules', () => require('./fakeCarHost'));
+jest.mock('react-native-nitro-modules', () => jest.requireActual('./fakeCarHost'));
 
 const isAndroid = Platform.OS === 'android';
 const listStackKinds = () => carHost.stack.map(({ kind }) => kind);

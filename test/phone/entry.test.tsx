@@ -46,7 +46,7 @@ jest.mock('expo-notifications', () => ({
 }));
 jest.mock('expo-sensors', () => ({}));
 jest.mock('@rnmapbox/maps', () => ({}));
-jest.mock('react-native-nitro-modules', () => require('./fakeCarHost'));
+jest.mock('react-native-nitro-modules', () => jest.requireActual('./fakeCarHost'));
 jest.mock('expo-sqlite', () => jest.requireActual('./fakeExpoSqlite'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -87,6 +87,15 @@ test('closing the preview from the car leaves the screen', async () => {
   expect(router.getPathname()).toBe('/');
 });
 
+test('a destination chosen in the car before the phone was opened shows', async () => {
+  emitFix(app);
+  app.services.routePreview.openPreview(DESTINATION);
+
+  const router = await renderApp(app);
+
+  expect(router.getPathname()).toBe('/route-preview');
+});
+
 test('progress shows while routes load', async () => {
   app.directions.failure = 'hang';
 

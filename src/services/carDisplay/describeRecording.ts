@@ -20,7 +20,7 @@ export function describeRecordingButtons(state: RecordingState): CarHeaderButton
   return [
     {
       label: text.lockClip,
-      isLabelVisible: false,
+      isLabelVisible: true,
       icon: state.isLiveClipLocked ? 'lock-closed' : 'lock-open',
       action: { type: 'lockClip' },
     },
