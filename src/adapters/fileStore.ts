@@ -23,5 +23,6 @@ export const fileStore: FileStore = {
     const file = new File(Paths.document, path);
     if (file.exists) file.delete();
   },
-  getFreeBytes: () => Paths.availableDiskSpace,
+  // Despite its type, it is null on iOS when the read fails. That must not stop a recording.
+  getFreeBytes: () => Paths.availableDiskSpace ?? Infinity,
 };

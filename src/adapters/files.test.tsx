@@ -62,6 +62,11 @@ describe('the file store', () => {
     expect(fileStore.listFileNames('clips')).toEqual(['my clip.mp4']);
   });
 
+  it('does not report a full disk when the free space cannot be read', () => {
+    setFreeBytes(null);
+    expect(fileStore.getFreeBytes()).toBe(Infinity);
+  });
+
   it('lists nothing in a missing directory', () => {
     expect(fileStore.listFileNames('clips')).toEqual([]);
   });

@@ -50,7 +50,15 @@ export function createServices(adapters: Adapters, createProviders: CreateProvid
   const guidance = createGuidanceService({ ...base, directions, routes });
 
   const drive = createDriveService({ ...base, guidance, recording, routePreview });
-  const startup = createStartupService({ ...base, guidance, recording, regions, routes, search });
+  const startup = createStartupService({
+    ...base,
+    guidance,
+    recording,
+    regions,
+    routes,
+    search,
+    storage,
+  });
 
   const { appVersion, clock, device, haptics, locale, reportError } = adapters;
   return {

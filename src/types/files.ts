@@ -6,7 +6,7 @@ export interface FileStore {
   createDirectory(path: string): void;
   /** File names without their directory. Empty when the directory does not exist. */
   listFileNames(directoryPath: string): string[];
-  /** Null when the file does not exist. */
+  /** Null when the file does not exist or its size cannot be read. */
   getSizeBytes(path: string): number | null;
   /** Does nothing when the file does not exist. Throws when it cannot be deleted. */
   deleteFile(path: string): void;

@@ -21,6 +21,7 @@ export type RecordingNoticeKind =
   | 'hardBrakingLocked'
   | 'eventMarkedOnly'
   | 'lockFailed'
+  | 'nothingToLock'
   | 'batteryLow'
   | 'microphoneDenied'
   | 'cameraUnavailable'
@@ -83,7 +84,10 @@ export type StartRefusal =
 /** Commands run in order and never reject: a failure becomes state or a refusal. */
 export interface RecordingService {
   store: ReadableStore<RecordingState>;
-  /** Reconciles rows and files after a killed process and reads the camera capabilities. */
+  /**
+   * Reconciles rows and files after a killed process and reads the camera capabilities. Unlike the
+   * commands, it rejects when the clip rows cannot be read.
+   */
   recoverFootage(): Promise<void>;
   /** Resolves null once recording runs. While a trip is open, it starts no second one. */
   startRecording(options?: StartOptions): Promise<StartRefusal | null>;

@@ -19,7 +19,7 @@ export type ThemeMode = (typeof THEME_MODES)[number];
 
 export interface Settings {
   storageLimitGB: StorageLimitGB;
-  /** False after the stored settings were unreadable. Nothing is pruned until it is true again. */
+  /** False after the stored settings were unreadable or lost. Nothing is pruned until it is true again. */
   isLimitConfirmed: boolean;
   resolution: Resolution;
   fps: (typeof FRAME_RATES)[number];
@@ -42,7 +42,7 @@ export interface SettingsState extends Settings {
 export interface SettingsService {
   store: ReadableStore<SettingsState>;
   /** Reads the stored settings. `defaults` holds the values that depend on the phone. */
-  loadSettings(defaults: Pick<Settings, 'resolution' | 'units'>): Promise<void>;
+  loadSettings(defaults: Partial<Settings>): Promise<void>;
   /** Applies `changes` at once, then stores them. Setting `storageLimitGB` confirms the limit. */
   updateSettings(changes: Partial<Settings>): Promise<void>;
 }

@@ -41,6 +41,8 @@ export class FakeRecorder extends Emitter<RecorderEvent> implements Recorder {
   isCallActive = false;
   /** Above 0, `clipFinished` follows the call or event that closed the file. */
   finishDelayMs = 0;
+  /** How long `startClip` waits for its first frame. */
+  startDelayMs = 0;
   /** Bytes written for each byte that the bitrate predicts. */
   sizeFactor = 1;
   isStandby = false;
@@ -68,6 +70,13 @@ export class FakeRecorder extends Emitter<RecorderEvent> implements Recorder {
 
   async startClip(options: ClipOptions): Promise<{ startedAtMs: number }> {
     const { camera, resolution, filePath, fps } = options;
+    const open = this.openClip?.options;
+    if (open?.camera !== camera || open.resolution !== resolution) this.finishClip();
+    if (this.startDelayMs > 0) {
+      await new Promise<void>((resolve) => this.clock.startTimer(resolve, this.startDelayMs));
+    }
+    // A start that fails also closes the open clip.
+    this.finishClip();
     if (!this.isCameraAvailable || !this.capabilities[camera]?.[resolution]) {
       throw new Error(`The ${camera} camera is unavailable at ${resolution}`);
     }
@@ -75,7 +84,6 @@ export class FakeRecorder extends Emitter<RecorderEvent> implements Recorder {
     if (!this.files.hasDirectory(filePath.split('/')[0])) {
       throw new Error(`The directory of ${filePath} does not exist`);
     }
-    this.finishClip();
     this.files.writeFile(filePath, { sizeBytes: 0 });
     const writtenUntilMs = this.clock.getMonotonicMs();
     this.openClip = { options, fps, durationS: 0, frameCount: 0, sizeBytes: 0, writtenUntilMs };

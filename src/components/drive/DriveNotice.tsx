@@ -19,6 +19,7 @@ const NOTICE_STYLES: Record<RecordingNoticeKind, { icon: IconName; isPersistent:
   cameraUnavailable: { icon: 'camera-reverse', isPersistent: false },
   eventMarkedOnly: { icon: 'lock-open', isPersistent: true },
   lockFailed: { icon: 'lock-open', isPersistent: true },
+  nothingToLock: { icon: 'lock-open', isPersistent: true },
   batteryLow: { icon: 'battery-dead', isPersistent: true },
   storageFull: { icon: 'server', isPersistent: true },
   deviceFull: { icon: 'server', isPersistent: true },

@@ -19,11 +19,16 @@ export const recording = {
     hardBrakingLocked: { title: 'Hard braking, clip locked', detail: LOCK_DETAIL },
     eventMarkedOnly: {
       title: 'Event marked, clip not locked',
-      detail: 'Locked clips take up too much of your storage limit. Tap Lock to keep this one.',
+      detail:
+        'Your storage limit has little room left for locked clips. Tap Lock to keep this one.',
     },
     lockFailed: {
       title: "Couldn't lock the clip",
       detail: 'Tap Lock again, or lock it in Library after the drive.',
+    },
+    nothingToLock: {
+      title: 'No video in the last 30 seconds',
+      detail: 'To keep an earlier clip, lock it in Library.',
     },
     batteryLow: {
       title: 'Battery low',
@@ -119,5 +124,6 @@ export const recording = {
     hardBrakingLocked: 'Hard braking. Clip locked.',
     eventMarkedOnly: 'Event marked, but the clip is not locked.',
     lockFailed: "Couldn't lock the clip.",
+    nothingToLock: 'No recent video to lock.',
   },
 };

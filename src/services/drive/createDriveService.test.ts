@@ -43,6 +43,41 @@ test('two starts at once make one trip', async () => {
   expect(listTrips()).toHaveLength(1);
 });
 
+test('a drive that is ended while the camera is starting begins no guidance', async () => {
+  app.adapters.recorder.startDelayMs = 2000;
+  void app.services.drive.startDrive({ target: createTrackTarget(), shouldRecord: true });
+  await app.adapters.clock.advanceTime(1000);
+
+  void app.services.drive.endDrive();
+  await app.adapters.clock.advanceTime(2000);
+
+  expect(app.services.drive.store.getState().isActive).toBe(false);
+});
+
+test('a drive that is ended at once records nothing', async () => {
+  const { drive } = app.services;
+
+  await Promise.all([
+    drive.startDrive({ target: createTrackTarget(), shouldRecord: true }),
+    drive.endDrive(),
+  ]);
+
+  expect(drive.store.getState().isActive).toBe(false);
+});
+
+test('recording goes on without a position after the location permission is revoked', async () => {
+  await app.services.drive.startDrive(RECORD_ONLY);
+  await driveNorth(app, { toM: 100 });
+
+  await setPermission('location', 'blocked');
+  await app.adapters.clock.advanceTime(1000);
+
+  expect(app.services.recording.store.getState()).toMatchObject({
+    status: 'recording',
+    overlay: { position: '—' },
+  });
+});
+
 test('a refused recording starts no guidance', async () => {
   await setPermission('camera', 'blocked');
 

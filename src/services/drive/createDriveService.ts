@@ -8,7 +8,6 @@ import type {
   DriveSession,
   RecordingOverrides,
 } from '../../types/drive';
-import type { PermissionName } from '../../types/permissions';
 import type { TripLabel } from '../../types/recording';
 import type { Services } from '../../types/services';
 import { createDriveResources } from './createDriveResources';
@@ -20,6 +19,7 @@ export function createDriveService(dependencies: Dependencies): DriveService {
   const { device, guidance, permissions, recording, routePreview } = dependencies;
   const store = createStore<DriveSession>(() => ({ isActive: false, tripId: null, startCount: 0 }));
   const resources = createDriveResources(dependencies);
+  let endCount = 0;
 
   function updateSession(): void {
     const session = store.getState();
@@ -33,9 +33,9 @@ export function createDriveService(dependencies: Dependencies): DriveService {
   }
 
   /** A prompt needs the phone's screen: asked from the car, it would never be answered. */
-  async function hasPermission(name: PermissionName): Promise<boolean> {
-    if (device.getState().isForeground) await permissions.requestPermission(name);
-    return permissions.store.getState()[name] === 'granted';
+  async function requestLocationAccess(): Promise<boolean> {
+    if (device.getState().isForeground) await permissions.requestPermission('location');
+    return permissions.store.getState().location === 'granted';
   }
 
   function getTripLabel(target: DriveRequest['target']): TripLabel {
@@ -54,14 +54,14 @@ export function createDriveService(dependencies: Dependencies): DriveService {
     { target, shouldRecord }: DriveRequest,
     overrides?: RecordingOverrides,
   ): Promise<DriveRefusal | null> {
-    if (target && !(await hasPermission('location'))) return { reason: 'locationDenied' };
+    // An `endDrive` during either wait cancels the rest of the start.
+    const initialEndCount = endCount;
+    if (target && !(await requestLocationAccess())) return { reason: 'locationDenied' };
+    if (endCount !== initialEndCount) return null;
 
     const label = getTripLabel(target);
-    if (shouldRecord) {
-      if (!(await hasPermission('camera'))) return { reason: 'cameraDenied' };
-      const refusal = await recording.startRecording({ ...overrides, label });
-      if (refusal) return refusal;
-    }
+    const refusal = shouldRecord ? await recording.startRecording({ ...overrides, label }) : null;
+    if (refusal || endCount !== initialEndCount) return refusal;
 
     if (target === 'resume') guidance.resumeGuidance();
     else if (target) guidance.startGuidance(target);
@@ -81,6 +81,7 @@ export function createDriveService(dependencies: Dependencies): DriveService {
     store,
     startDrive,
     async endDrive() {
+      endCount += 1;
       guidance.stopGuidance();
       await recording.stopRecording();
     },

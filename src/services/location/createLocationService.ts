@@ -3,13 +3,18 @@ import { createStore } from 'zustand/vanilla';
 import type { Adapters } from '../../types/adapters';
 import type { LocationService, LocationState, TrackingMode } from '../../types/location';
 import type { PermissionService } from '../../types/permissions';
+import { NO_CLOCK_OFFSET, updateClockOffset } from './clockOffset';
 
-interface Dependencies extends Pick<Adapters, 'device' | 'locationSource' | 'reportError'> {
+interface Dependencies extends Pick<
+  Adapters,
+  'clock' | 'device' | 'locationSource' | 'reportError'
+> {
   permissions: PermissionService;
 }
 
-/** Runs GPS only while something uses it, and shares the latest fix. */
+/** Runs GPS only while something uses it, and shares the latest fix, timed by the phone's clock. */
 export function createLocationService({
+  clock,
   device,
   locationSource,
   permissions,
@@ -20,6 +25,7 @@ export function createLocationService({
   /** Null after a failed change, so that the next update tries again. */
   let requestedMode: TrackingMode | null = 'off';
   let lastModeChange = Promise.resolve();
+  let clockOffset = NO_CLOCK_OFFSET;
 
   function isPermitted(): boolean {
     return permissions.store.getState().location === 'granted';
@@ -44,7 +50,11 @@ export function createLocationService({
   }
 
   locationSource.subscribe((fix) => {
-    if (isPermitted()) store.setState({ fix });
+    if (!isPermitted()) return;
+    const nowMs = clock.getWallTimeMs();
+    clockOffset = updateClockOffset(clockOffset, fix.timestampMs, nowMs);
+    const timestampMs = Math.min(fix.timestampMs + clockOffset.offsetMs, nowMs);
+    store.setState({ fix: { ...fix, timestampMs } });
   });
   device.subscribe(updateTrackingMode);
   permissions.store.subscribe(() => {

@@ -35,10 +35,10 @@ export class ClipFinalizer {
     return clipStorage
       .retainFileDuring(clipId, async () => {
         const file = await timers
-          .applyTimeout('Closing the clip', closing, CLOSE_TIMEOUT_MS)
+          .applyTimeout('clipFinished', closing, CLOSE_TIMEOUT_MS)
           .catch(reportError);
         this.saveClosedFile(clipId, file ?? null);
-        await this.probeClip(clipId);
+        await this.probeClip(clipId, { isClosedNormally: Boolean(file) });
       })
       .catch(reportError);
   }
@@ -48,7 +48,9 @@ export class ClipFinalizer {
     const { clipStorage, reportError } = this.dependencies;
     for (const clipId of clipIds) {
       if (clipStorage.isFileRetained(clipId)) continue;
-      await clipStorage.retainFileDuring(clipId, () => this.probeClip(clipId)).catch(reportError);
+      await clipStorage
+        .retainFileDuring(clipId, () => this.probeClip(clipId, { isClosedNormally: false }))
+        .catch(reportError);
     }
   }
 
@@ -56,13 +58,17 @@ export class ClipFinalizer {
     const { clipStorage, files } = this.dependencies;
     const clip = clipStorage.clips.getClip(clipId);
     if (!clip) return;
-    const sizeBytes = files.getSizeBytes(clip.fileUri);
-    if (!sizeBytes || file?.durationS === 0) return clipStorage.deleteClips([clip]);
+    // A failed read of the size must not delete what the recorder has reported as written.
+    const sizeBytes = files.getSizeBytes(clip.fileUri) || (file ?? clip).sizeBytes;
+    if (sizeBytes === 0 || file?.durationS === 0) return clipStorage.deleteClips([clip]);
     const outcome = file ? { durationS: file.durationS } : { recovery: 'recovered' as const };
     clipStorage.clips.updateClip(clipId, { state: 'saved', sizeBytes, ...outcome });
   }
 
-  private async probeClip(clipId: string): Promise<void> {
+  private async probeClip(
+    clipId: string,
+    { isClosedNormally }: { isClosedNormally: boolean },
+  ): Promise<void> {
     const { clipStorage, recorder, reportError, timers } = this.dependencies;
     const clip = clipStorage.clips.getClip(clipId);
     if (!clip) return;
@@ -72,8 +78,8 @@ export class ClipFinalizer {
       probe = await timers.applyTimeout('probeClip', probing, PROBE_TIMEOUT_MS);
     } catch (error) {
       reportError(error);
-      // A timeout says nothing about the file: the next launch probes it again.
-      if (error instanceof TimeoutError) return;
+      // The file is probably intact, as when iOS suspends the app. The next launch probes it again.
+      if (isClosedNormally || error instanceof TimeoutError) return;
       // Locked, so that pruning cannot remove a file that a repair tool might still read.
       const changes = { recovery: 'unreadable', locked: true, isFinalized: true } as const;
       return clipStorage.clips.updateClip(clipId, changes);

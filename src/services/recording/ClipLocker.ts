@@ -79,9 +79,9 @@ export class ClipLocker {
       const rows = spans.flatMap((span) => clipStorage.clips.getClip(span.id) ?? []);
       const didLock = shouldLock(rows);
       if (didLock) this.windowEndMs = nowMs + LOCK_AFTER_MS;
-      if (rows.length === 0) return 'lockFailed';
       const storedSpans = spans.filter((span) => rows.some((row) => row.id === span.id));
-      this.storeEvent(storedSpans, { kind, didLock });
+      if (storedSpans.length > 0) this.storeEvent(storedSpans, { kind, didLock });
+      if (!storedSpans.some((span) => span.hasStarted)) return 'nothingToLock';
       return didLock ? LOCKED_NOTICES[kind] : 'eventMarkedOnly';
     } catch (error) {
       reportError(error);
@@ -96,6 +96,7 @@ export class ClipLocker {
       .filter((row) => row.state === 'saved' && !row.locked)
       .reduce((sum, row) => sum + row.sizeBytes, 0);
     const reachesNextClip = (liveClip.plannedDurationS - liveClip.durationS) * 1000 < LOCK_AFTER_MS;
+    if (!reachesNextClip && rows.every((row) => row.locked)) return true;
     const windowBytes = earlierBytes + (reachesNextClip ? 2 : 1) * clipBytes;
     const projectedLockedBytes = transactions.totals.lockedBytes + windowBytes;
     return canLockAutomatically({ ...store.getState(), projectedLockedBytes, clipBytes });

@@ -40,6 +40,7 @@ export class ClipWriter {
     clip.startedAtMs = clock.getWallTimeMs();
     clip.utcOffsetMin = clock.getUtcOffsetMin();
     const filePath = createClipPath(clip.id, clip.startedAtMs, recorder.fileExtension);
+    const previousClip = this.liveClip;
 
     this.replaceLiveRow(clip, filePath);
     this.finalizeLiveClip();
@@ -48,7 +49,12 @@ export class ClipWriter {
     locker.addClip(clip);
     clipStorage.pruneClips();
 
-    await this.openFile(clip, filePath);
+    try {
+      await this.openFile(clip, filePath);
+    } finally {
+      // The previous file receives frames until the start has settled.
+      if (previousClip) this.markClipEnded(previousClip);
+    }
     const startedAt = new Date(clip.startedAtMs).toISOString();
     attemptOperation(() => clipStorage.clips.updateClip(clip.id, { startedAt }), reportError);
   }
@@ -131,15 +137,19 @@ export class ClipWriter {
   }
 
   private finalizeLiveClip(): void {
-    const { clipStorage, clock, finalizer } = this.dependencies;
     const clip = this.liveClip;
     if (!clip) return;
     this.liveClip = null;
-    clip.endMs = clock.getMonotonicMs();
-    clipStorage.retainClip(clip.id, LOCK_BEFORE_MS);
-    void finalizer.finalizeClip(clip.id, clip.closing).then(() => {
+    this.markClipEnded(clip);
+    void this.dependencies.finalizer.finalizeClip(clip.id, clip.closing).then(() => {
       this.trackedClips.delete(clip.id);
     });
+  }
+
+  /** Keeps the clip from being pruned for as long as a lock can reach it. */
+  private markClipEnded(clip: LiveClip): void {
+    clip.endMs = this.dependencies.clock.getMonotonicMs();
+    this.dependencies.clipStorage.retainClip(clip.id, LOCK_BEFORE_MS);
   }
 
   private async openFile(clip: LiveClip, filePath: string): Promise<void> {

@@ -13,6 +13,8 @@ const STABLE_DURATION_S = 3;
 
 export interface Interruption {
   reason: InterruptionReason;
+  /** Only the frame count shows it: the recorder has reported no failure. */
+  isStall: boolean;
   isRetryDue: boolean;
 }
 
@@ -36,12 +38,18 @@ export class InterruptionTracker {
     private readonly onChange: () => void,
   ) {}
 
-  /** Called when a clip starts and whenever its frame count grows. */
+  /** The first frame of a clip ends the stall that its slow start has caused. */
+  reportClipStart(): void {
+    if (this.current?.isStall) this.current = null;
+    this.reportFrames(0);
+  }
+
+  /** Called whenever the frame count of the live clip grows. */
   reportFrames(clipDurationS: number): void {
     if (this.current) return;
     this.cancelTimers();
     this.cancelWatchdog = this.dependencies.timers.startWatchdog(
-      () => this.reportInterruption('unknown'),
+      () => this.reportInterruption('unknown', { isStall: true }),
       STALL_TIMEOUT_MS,
     );
     if (clipDurationS < STABLE_DURATION_S) return;
@@ -51,10 +59,10 @@ export class InterruptionTracker {
   }
 
   /** `reason` is null when the recorder may still send one. */
-  reportInterruption(reason: InterruptionReason | null): void {
+  reportInterruption(reason: InterruptionReason | null, { isStall = false } = {}): void {
     const earlierReason = this.current?.reason ?? 'unknown';
     const isSpecific = reason !== null && reason !== 'unknown';
-    this.current = { reason: isSpecific ? reason : earlierReason, isRetryDue: false };
+    this.current = { reason: isSpecific ? reason : earlierReason, isStall, isRetryDue: false };
     this.cancelWatchdog?.();
     this.cancelAnnouncement?.();
     if (reason) this.announceInterruption();

@@ -12,6 +12,7 @@ import { TripRecorder } from './TripRecorder';
  */
 export class RecordingController {
   trip: TripRecorder | null = null;
+  private lastCommand: Promise<unknown> = Promise.resolve();
   private isAdvanceQueued = false;
 
   constructor(private readonly context: RecordingContext) {
@@ -27,16 +28,26 @@ export class RecordingController {
     clipStorage.transactions.subscribe(() => this.handleChange());
   }
 
-  /** Runs `command` on the queue and then publishes the state. */
+  /**
+   * Runs `command` after the earlier ones, then publishes the state. Never rejects: a failed command
+   * is reported and resolves undefined.
+   */
   runCommand<Result>(command: () => Promise<Result> | Result): Promise<Result | undefined> {
-    return this.context.queue.enqueueCommand(async () => {
-      try {
-        return await command();
-      } finally {
-        this.releaseEndedTrip();
-        this.publishState();
-      }
-    });
+    const result = this.lastCommand
+      .then(async () => {
+        try {
+          return await command();
+        } finally {
+          this.releaseEndedTrip();
+          this.publishState();
+        }
+      })
+      .catch((error: unknown) => {
+        this.context.reportError(error);
+        return undefined;
+      });
+    this.lastCommand = result;
+    return result;
   }
 
   /** Must run inside `runCommand`, with no trip open. */

@@ -2,9 +2,9 @@ import type { Adapters } from '../../types/adapters';
 import type { Trip } from '../../types/footage';
 import type { LocationFix } from '../../types/geo';
 import { attemptOperation } from '../../utils/attemptOperation';
+import { MAX_FIX_AGE_MS } from '../../utils/overlay';
 import type { ClipStorage } from '../storage/ClipStorage';
 import type { LiveClip } from './LiveClip';
-import { MAX_FIX_AGE_MS } from '../../utils/overlay';
 import { INITIAL_TRIP_PROGRESS, updateTripProgress } from './tripStatistics';
 
 /** Above the 1 s by which a clip's reported duration can lag. */
@@ -19,7 +19,9 @@ export class TripLog {
   private progress = INITIAL_TRIP_PROGRESS;
   /** The newest clip that has frames. */
   private recordedClip: LiveClip | null = null;
+  private previousClip: LiveClip | null = null;
   private earlierClipsS = 0;
+  private wasInterrupted = false;
 
   constructor(
     private readonly dependencies: Dependencies,
@@ -30,8 +32,9 @@ export class TripLog {
     return this.earlierClipsS + (this.recordedClip?.durationS ?? 0);
   }
 
-  logFix(clip: LiveClip, fix: LocationFix): void {
-    if (fix.timestampMs < clip.startedAtMs - MAX_FIX_AGE_MS) return;
+  logFix(liveClip: LiveClip, fix: LocationFix): void {
+    const clip = this.findClipAt(liveClip, fix.timestampMs);
+    if (!clip) return;
     const { timestampMs, lat, lon, speedMps, headingDeg, accuracyM } = fix;
     const t = new Date(timestampMs).toISOString();
     const sample = { clipId: clip.id, t, lat, lon, speedMps, headingDeg, accuracyM };
@@ -45,9 +48,16 @@ export class TripLog {
   /** The first frames of a clip end any gap before it. */
   logFrames(clip: LiveClip): void {
     if (this.recordedClip && clip.startMs <= this.recordedClip.startMs) return;
-    this.logGapUntil(clip.startMs);
+    this.logGapUntil(clip.startMs, clip.startedAtMs);
     this.earlierClipsS = this.recordedS;
+    this.previousClip = this.recordedClip;
     this.recordedClip = clip;
+    this.wasInterrupted = false;
+  }
+
+  logInterruption(): void {
+    this.wasInterrupted = true;
+    this.logChanges({ state: 'interrupted' });
   }
 
   logChanges(changes: Partial<Trip>): void {
@@ -56,15 +66,28 @@ export class TripLog {
 
   /** `endMs` is the monotonic time at which the stop was requested. */
   logEnd(endMs: number, ending: Pick<Trip, 'state' | 'stopReason'>): void {
-    const endedAt = new Date(this.dependencies.clock.getWallTimeMs()).toISOString();
-    this.logGapUntil(endMs);
+    const { clock } = this.dependencies;
+    const endedAtMs = clock.getWallTimeMs() - (clock.getMonotonicMs() - endMs);
+    const endedAt = new Date(endedAtMs).toISOString();
+    this.logGapUntil(endMs, endedAtMs);
     this.writeTrip((trips) => trips.endTrip(this.tripId, { ...ending, endedAt }));
   }
 
-  private logGapUntil(gapEndMs: number): void {
+  /** A delayed or batched fix can belong to the clip before the live one. */
+  private findClipAt(liveClip: LiveClip, timestampMs: number): LiveClip | null {
+    if (timestampMs >= liveClip.startedAtMs - MAX_FIX_AGE_MS) return liveClip;
+    const clip = this.recordedClip === liveClip ? this.previousClip : this.recordedClip;
+    if (!clip || !this.dependencies.clipStorage.clips.getClip(clip.id)) return null;
+    const offsetS = (timestampMs - clip.startedAtMs) / 1000;
+    return offsetS >= 0 && offsetS <= clip.durationS ? clip : null;
+  }
+
+  private logGapUntil(monotonicMs: number, wallTimeMs: number): void {
     const clip = this.recordedClip;
     if (!clip) return;
-    const durationS = (gapEndMs - clip.startMs) / 1000 - clip.durationS;
+    // The monotonic clock pauses while the phone sleeps, which it can only do with the camera off.
+    const wallElapsedMs = this.wasInterrupted ? wallTimeMs - clip.startedAtMs : 0;
+    const durationS = Math.max(monotonicMs - clip.startMs, wallElapsedMs) / 1000 - clip.durationS;
     if (durationS < MIN_GAP_S) return;
     const startedAt = new Date(clip.startedAtMs + clip.durationS * 1000).toISOString();
     this.writeTrip((trips) => trips.insertGap(this.tripId, { startedAt, durationS }));

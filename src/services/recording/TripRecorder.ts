@@ -62,11 +62,9 @@ export class TripRecorder {
     const { clipStorage, clock, conditions, device, locker, storageStop, writer } = this.context;
     const { clip } = this;
     if (!clip) return;
-    if (this.interruptions.current) {
-      if (storageStop.isPending) storageStop.checkClip(clip);
-      return this.handleInterruption(this.interruptions.current);
-    }
-    storageStop.checkClip(clip);
+    const interruption = this.interruptions.current;
+    if (!interruption || storageStop.isPending) storageStop.checkClip(clip);
+    if (interruption) return this.handleInterruption(interruption);
     clipStorage.pruneClips();
     const action = selectRecordingAction({
       clip,
@@ -123,7 +121,7 @@ export class TripRecorder {
       return this.stop('deviceFull');
     }
     if (writer.liveClip) {
-      this.log.logChanges({ state: 'interrupted' });
+      this.log.logInterruption();
       await writer.stopCapture();
       this.interruptions.scheduleRetry();
     }
@@ -162,7 +160,7 @@ export class TripRecorder {
     overlay.sendCues(format.units);
     await writer.startClip(clip);
     this.clip = clip;
-    this.interruptions.reportFrames(0);
+    this.interruptions.reportClipStart();
     storageStop.checkClip(clip);
   }
 }

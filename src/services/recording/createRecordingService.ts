@@ -39,7 +39,8 @@ export function createRecordingService(dependencies: RecordingDependencies): Rec
       controller.trip.interruptions.requestRetry();
       return null;
     }
-    if (!isReconciled) recoverClips();
+    // A trip that is still open in the database could not be stored when it stopped.
+    if (!isReconciled || clipStorage.trips.listOpenTrips().length > 0) recoverClips();
     if (!conditions.selectFormat()) await readCapabilities();
     return findStartRefusal(context, options) ?? controller.startTrip(options);
   }
@@ -76,6 +77,7 @@ export function createRecordingService(dependencies: RecordingDependencies): Rec
   return {
     store,
     async recoverFootage() {
+      clipStorage.clips.recalculateTotals();
       await controller.runCommand(() => {
         if (!controller.trip) recoverClips();
         return readCapabilities();

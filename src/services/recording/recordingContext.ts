@@ -11,7 +11,6 @@ import { CaptureConditions } from './CaptureConditions';
 import { ClipFinalizer } from './ClipFinalizer';
 import { ClipLocker } from './ClipLocker';
 import { ClipWriter } from './ClipWriter';
-import { CommandQueue } from './CommandQueue';
 import { DriveTimers } from './DriveTimers';
 import { OverlayFeed } from './OverlayFeed';
 import { RecordingAlerts } from './RecordingAlerts';
@@ -44,7 +43,6 @@ export interface RecordingContext extends RecordingDependencies {
   finalizer: ClipFinalizer;
   locker: ClipLocker;
   overlay: OverlayFeed;
-  queue: CommandQueue;
   storageStop: StorageStop;
   store: StoreApi<RecordingState>;
   timers: DriveTimers;
@@ -64,7 +62,6 @@ export function createRecordingContext(dependencies: RecordingDependencies): Rec
     finalizer,
     locker,
     overlay: new OverlayFeed(dependencies),
-    queue: new CommandQueue(dependencies.reportError),
     storageStop: new StorageStop({ ...dependencies, alerts }),
     store,
     timers,

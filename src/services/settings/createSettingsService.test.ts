@@ -44,6 +44,18 @@ test('an invalid field takes its default and the other fields are kept', async (
   expect(store.getState()).toMatchObject({ storageLimitGB: 60, isLimitConfirmed: true, fps: 30 });
 });
 
+test('settings from a newer release keep the fields that this release knows', async () => {
+  const { store } = await loadStoredValue(
+    '{"version":2,"storageLimitGB":60,"isLimitConfirmed":true,"resolution":"8K","hdrOn":true}',
+  );
+
+  expect(store.getState()).toMatchObject({
+    storageLimitGB: 60,
+    isLimitConfirmed: true,
+    resolution: '1080p',
+  });
+});
+
 test('a change that cannot be stored stays in effect and is flagged', async () => {
   const { store, updateSettings, keyValueStore } = await loadSettings();
   vi.spyOn(keyValueStore, 'setItem').mockRejectedValue(new Error('disk full'));

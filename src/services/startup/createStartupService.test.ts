@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { createTestAdapters } from '../../../test/fakes/createTestAdapters';
 import { openTestDatabase } from '../../../test/fakes/createTestDatabase';
@@ -43,4 +43,36 @@ test('after a damaged database is replaced, its videos return as locked clips', 
     .listTrips({ filter: 'all', tripLimit: 10 })
     .items.flatMap((item) => item.clips);
   expect(clips.map((clip) => clip.locked)).toEqual([true, true]);
+});
+
+test('a damaged clips table is reported, so that the database can be replaced', async () => {
+  const { adapters } = await createTestServices();
+  adapters.database.run(sql`DROP TABLE clips`);
+  const { startup } = wireTestServices(adapters).services;
+
+  await startup.startApp();
+
+  expect(startup.store.getState().status).toBe('databaseUnreadable');
+});
+
+test('clips with no stored settings leave the limit unconfirmed', async () => {
+  const { adapters, services } = await createTestServices();
+  await services.recording.startRecording();
+  await adapters.clock.advanceTime(5000);
+  await services.recording.stopRecording();
+  adapters.keyValueStore.items.clear();
+  const { settings, startup } = wireTestServices(adapters).services;
+
+  await startup.startApp();
+
+  expect(settings.store.getState().isLimitConfirmed).toBe(false);
+});
+
+test('two starts at once load the stored data once', async () => {
+  const { adapters, services } = wireTestServices(await createTestAdapters());
+  const getCapabilities = vi.spyOn(adapters.recorder, 'getCapabilities');
+
+  await Promise.all([services.startup.startApp(), services.startup.startApp()]);
+
+  expect(getCapabilities).toHaveBeenCalledOnce();
 });

@@ -8,13 +8,22 @@ import { migrateDatabase, NewerDatabaseError } from '../database/migrateDatabase
 type Dependencies = Pick<Adapters, 'database' | 'locale' | 'replaceDatabase' | 'reportError'> &
   Pick<
     Services,
-    'guidance' | 'permissions' | 'recording' | 'regions' | 'routes' | 'search' | 'settings'
+    | 'guidance'
+    | 'permissions'
+    | 'recording'
+    | 'regions'
+    | 'routes'
+    | 'search'
+    | 'settings'
+    | 'storage'
   >;
 
 export function createStartupService(dependencies: Dependencies): StartupService {
   const { database, locale, replaceDatabase, reportError } = dependencies;
-  const { guidance, permissions, recording, regions, routes, search, settings } = dependencies;
+  const { guidance, permissions, recording, regions, routes, search, settings, storage } =
+    dependencies;
   const store = createStore<{ status: StartupStatus }>(() => ({ status: 'starting' }));
+  let pendingStart: Promise<void> | null = null;
 
   async function loadStoredData(): Promise<void> {
     migrateDatabase(database);
@@ -22,7 +31,12 @@ export function createStartupService(dependencies: Dependencies): StartupService
 
     const supports4K = recording.store.getState().capabilities.rear?.['4K'] !== undefined;
     await Promise.all([
-      settings.loadSettings({ resolution: supports4K ? '4K' : '1080p', units: locale.speedUnits }),
+      settings.loadSettings({
+        resolution: supports4K ? '4K' : '1080p',
+        units: locale.speedUnits,
+        // AsyncStorage resets itself when its file is damaged, which looks like a first launch.
+        isLimitConfirmed: storage.store.getState().usedBytes === 0,
+      }),
       permissions.refreshPermissions(),
       regions.loadRegions(),
     ]);
@@ -31,18 +45,25 @@ export function createStartupService(dependencies: Dependencies): StartupService
     await guidance.loadResumeOffer();
   }
 
+  async function runStartup(): Promise<void> {
+    store.setState({ status: 'starting' });
+    try {
+      await loadStoredData();
+      store.setState({ status: 'ready' });
+    } catch (error) {
+      reportError(error);
+      const isNewer = error instanceof NewerDatabaseError;
+      store.setState({ status: isNewer ? 'databaseNewer' : 'databaseUnreadable' });
+    }
+  }
+
   return {
     store,
-    async startApp() {
-      store.setState({ status: 'starting' });
-      try {
-        await loadStoredData();
-        store.setState({ status: 'ready' });
-      } catch (error) {
-        reportError(error);
-        const isNewer = error instanceof NewerDatabaseError;
-        store.setState({ status: isNewer ? 'databaseNewer' : 'databaseUnreadable' });
-      }
+    startApp() {
+      pendingStart ??= runStartup().finally(() => {
+        pendingStart = null;
+      });
+      return pendingStart;
     },
     replaceDatabase: () => replaceDatabase().catch(reportError),
   };

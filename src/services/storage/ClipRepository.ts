@@ -10,8 +10,35 @@ type NewClipRow = typeof clips.$inferInsert;
 
 const PAGE_ROW_COUNT = 16;
 
+interface ClipStatements {
+  selectClip: { get(values: { clipId: string }): ClipRow | undefined };
+  selectUnlockedPage: { all(values: { lastSequence: number }): ClipRow[] };
+  selectDeletedClips: { all(): ClipRow[] };
+}
+
+function prepareClipStatements(database: AppDatabase): ClipStatements {
+  const isUnlocked = and(eq(clips.state, 'saved'), eq(clips.locked, false));
+  return {
+    selectClip: database
+      .select()
+      .from(clips)
+      .where(eq(clips.id, sql.placeholder('clipId')))
+      .prepare(),
+    selectUnlockedPage: database
+      .select()
+      .from(clips)
+      .where(and(isUnlocked, gt(clips.sequence, sql.placeholder('lastSequence'))))
+      .orderBy(clips.sequence)
+      .limit(PAGE_ROW_COUNT)
+      .prepare(),
+    selectDeletedClips: database.select().from(clips).where(eq(clips.state, 'deleted')).prepare(),
+  };
+}
+
 /** Reads and writes clip rows, keeping the running totals in step. */
 export class ClipRepository {
+  private preparedStatements: ClipStatements | null = null;
+
   constructor(
     private readonly database: AppDatabase,
     private readonly transactions: FootageTransactions,
@@ -19,7 +46,7 @@ export class ClipRepository {
 
   /** Null for an unknown or deleted clip. */
   getClip(clipId: string): ClipRow | null {
-    const clip = this.database.select().from(clips).where(eq(clips.id, clipId)).get();
+    const clip = this.statements.selectClip.get({ clipId });
     return clip && clip.state !== 'deleted' ? clip : null;
   }
 
@@ -40,7 +67,7 @@ export class ClipRepository {
   }
 
   listDeletedClips(): ClipRow[] {
-    return this.database.select().from(clips).where(eq(clips.state, 'deleted')).all();
+    return this.statements.selectDeletedClips.all();
   }
 
   /** Oldest first. Rows are read in pages, so that stopping early costs little. */
@@ -48,15 +75,7 @@ export class ClipRepository {
     let page: ClipRow[] = [];
     do {
       const lastSequence = page.length > 0 ? page[page.length - 1].sequence : 0;
-      page = this.database
-        .select()
-        .from(clips)
-        .where(
-          and(eq(clips.state, 'saved'), eq(clips.locked, false), gt(clips.sequence, lastSequence)),
-        )
-        .orderBy(clips.sequence)
-        .limit(PAGE_ROW_COUNT)
-        .all();
+      page = this.statements.selectUnlockedPage.all({ lastSequence });
       yield* page;
     } while (page.length === PAGE_ROW_COUNT);
   }
@@ -113,6 +132,11 @@ export class ClipRepository {
 
   removeDeletedRow(clipId: string): void {
     this.database.delete(clips).where(eq(clips.id, clipId)).run();
+  }
+
+  /** The frequent queries. Prepared on first use, when the tables exist. */
+  private get statements(): ClipStatements {
+    return (this.preparedStatements ??= prepareClipStatements(this.database));
   }
 
   private addToTotals(clip: Pick<ClipRow, 'state' | 'sizeBytes' | 'locked'>, sign: 1 | -1): void {

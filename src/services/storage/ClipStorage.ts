@@ -40,7 +40,7 @@ export class ClipStorage {
 
   constructor(private readonly dependencies: Dependencies) {
     const { clock, database, settings, reportError } = dependencies;
-    this.transactions = new FootageTransactions(database);
+    this.transactions = new FootageTransactions(dependencies);
     this.clips = new ClipRepository(database, this.transactions);
     this.trips = new TripRepository(database, this.transactions);
     this.retention = new ClipRetention(clock);
@@ -128,6 +128,16 @@ export class ClipStorage {
       }
     });
     this.unlinkDeletedClips();
+  }
+
+  /** Does not unlink the video: if it only appeared to be missing, the next launch adopts it. */
+  removeMissingClip(clip: ClipRow): void {
+    this.transactions.commitChanges(() => {
+      this.clips.markClipDeleted(clip);
+      this.clips.removeDeletedRow(clip.id);
+      this.trips.removeTripIfEmpty(clip.tripId);
+    });
+    this.dependencies.files.deleteFile(getThumbnailPath(clip.id));
   }
 
   /** A clip whose unlink fails keeps its row, and the next call tries again. */

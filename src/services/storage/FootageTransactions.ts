@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 
-import type { AppDatabase } from '../../types/database';
+import type { Adapters } from '../../types/adapters';
+import { attemptOperation } from '../../utils/attemptOperation';
 import { Emitter } from '../../utils/emitter';
 
 /** Sizes of the saved clips. */
@@ -15,7 +16,7 @@ export class FootageTransactions extends Emitter<void> {
   totals: ClipTotals = { savedBytes: 0, lockedBytes: 0 };
   private isOpen = false;
 
-  constructor(private readonly database: AppDatabase) {
+  constructor(private readonly dependencies: Pick<Adapters, 'database' | 'reportError'>) {
     super();
   }
 
@@ -25,7 +26,7 @@ export class FootageTransactions extends Emitter<void> {
     const committedTotals = this.totals;
     this.isOpen = true;
     try {
-      this.database.transaction(writeChanges);
+      this.dependencies.database.transaction(writeChanges);
     } catch (error) {
       this.totals = committedTotals;
       throw error;
@@ -37,6 +38,7 @@ export class FootageTransactions extends Emitter<void> {
 
   /** A commit survives a killed process, but only a checkpoint makes it survive a power loss. */
   flushToDisk(): void {
-    this.database.all(sql`PRAGMA wal_checkpoint(PASSIVE)`);
+    const { database, reportError } = this.dependencies;
+    attemptOperation(() => database.all(sql`PRAGMA wal_checkpoint(PASSIVE)`), reportError);
   }
 }

@@ -17,11 +17,18 @@ interface Dependencies extends Pick<Adapters, 'clock' | 'createId' | 'files' | '
 }
 
 /** Saves a partial clip, or removes the row when no video is behind it. */
-function reconcileRow({ clipStorage, files }: Dependencies, clipId: string): void {
+function reconcileRow(
+  { clipStorage, files }: Dependencies,
+  clipId: string,
+  videoPaths: Set<string>,
+): void {
   const clip = clipStorage.clips.getClip(clipId);
   if (!clip || clipStorage.isFileRetained(clipId)) return;
-  const sizeBytes = files.getSizeBytes(clip.fileUri);
-  if (!sizeBytes) return clipStorage.deleteClips([clip]);
+  const fileBytes = files.getSizeBytes(clip.fileUri);
+  if (fileBytes === 0) return clipStorage.deleteClips([clip]);
+  if (fileBytes === null && !videoPaths.has(clip.fileUri))
+    return clipStorage.removeMissingClip(clip);
+  const sizeBytes = fileBytes ?? clip.sizeBytes;
   const recovery = clip.state === 'recording' ? 'recovered' : clip.recovery;
   clipStorage.clips.updateClip(clipId, { state: 'saved', sizeBytes, recovery });
 }
@@ -80,14 +87,13 @@ function listFilePaths({ files }: Dependencies, directoryPath: string): string[]
  */
 export function reconcileFootage(dependencies: Dependencies): void {
   const { clipStorage, files, reportError } = dependencies;
-  clipStorage.clips.recalculateTotals();
   files.createDirectory(CLIPS_DIRECTORY);
   files.createDirectory(THUMBNAILS_DIRECTORY);
 
   const rows = clipStorage.clips.listClipFiles();
   const videoPaths = new Set(listFilePaths(dependencies, CLIPS_DIRECTORY).filter(isVideoFile));
   const suspectRows = rows.filter((row) => !row.isFinalized || !videoPaths.has(row.fileUri));
-  for (const row of suspectRows) reconcileRow(dependencies, row.id);
+  for (const row of suspectRows) reconcileRow(dependencies, row.id, videoPaths);
   endOpenTrips(dependencies);
 
   const knownPaths = new Set(rows.flatMap((row) => [row.fileUri, getThumbnailPath(row.id)]));

@@ -46,6 +46,16 @@ describe('starting and stopping', () => {
     expect(app.listTripRows()).toHaveLength(1);
   });
 
+  it('opens a new trip when Record is pressed while the last one is stopping', async () => {
+    const app = await launchRecordingApp();
+    await app.advanceSeconds(5);
+
+    void app.recording.stopRecording();
+    await app.startTrip();
+
+    expect(app.listTripRows()).toMatchObject([{ state: 'finished' }, { state: 'recording' }]);
+  });
+
   it('leaves no trip behind when stopped before the first frame', async () => {
     const app = await launchRecordingApp();
 
@@ -301,6 +311,34 @@ describe('the overlay', () => {
         });
       expect(expectedTexts).toContain(text);
     }
+  });
+
+  it.each([300_000, -300_000])(
+    "shows and stores fixes when the phone's clock is %i ms from GPS time",
+    async (clockOffsetMs) => {
+      const app = await launchRecordingApp();
+
+      for (let fixIndex = 0; fixIndex < 3; fixIndex += 1) {
+        await app.advanceSeconds(1);
+        app.emitFix({ timestampMs: app.phone.clock.getWallTimeMs() - clockOffsetMs });
+      }
+
+      expect(app.state.overlay?.speed).toBe('54 km/h');
+      expect(app.library.listTelemetry(app.state.liveClipId).pop()?.t).toBe(
+        '2027-01-10T14:09:03.000Z',
+      );
+    },
+  );
+
+  it('stores a batch of fixes that spans a boundary in the clips that they belong to', async () => {
+    const app = await launchRecordingApp();
+    await app.advanceSeconds(70);
+
+    for (const ageMs of [20_000, 15_000, 5000, 0]) {
+      app.emitFix({ timestampMs: app.phone.clock.getWallTimeMs() - ageMs });
+    }
+
+    expect(app.listClipIds().map((id) => app.library.listTelemetry(id).length)).toEqual([2, 2]);
   });
 
   it('keeps the time running when GPS is lost', async () => {

@@ -110,6 +110,16 @@ describe.each([0, 300])('an interruption whose file closes after %i ms', (finish
     expect(app.spokenAlerts).toEqual([spoken.interrupted, spoken.resumed]);
   });
 
+  it('lists the whole gap although the monotonic clock paused while the phone slept', async () => {
+    const { app, tripId } = await launchInterruptedApp();
+    app.phone.clock.shiftWallTime(600_000);
+
+    app.recorder.restoreCamera();
+    await app.advanceSeconds(1);
+
+    expect(app.library.getTripDetail(tripId)?.gaps).toMatchObject([{ durationS: 640 }]);
+  });
+
   it('leaves the trip interrupted, with a final gap, when the user stops first', async () => {
     const { app, tripId } = await launchInterruptedApp();
 
@@ -123,6 +133,33 @@ describe.each([0, 300])('an interruption whose file closes after %i ms', (finish
 });
 
 describe('a failing recorder', () => {
+  it('keeps the clip that starts after a camera switch of 7 s', async () => {
+    const app = await launchRecordingApp();
+    await app.advanceSeconds(10);
+    app.recorder.startDelayMs = 7000;
+
+    void app.recording.switchCamera();
+    await app.advanceSeconds(12);
+
+    expect(app.state).toMatchObject({ status: 'recording', camera: 'front', recordedS: 15 });
+  });
+
+  it('keeps the open clip and resumes when a failed boundary closes it', async () => {
+    const app = await launchRecordingApp();
+    app.recorder.startDelayMs = 500;
+    await app.advanceSeconds(60);
+
+    app.recorder.isStalled = true;
+    await app.advanceSeconds(1);
+    app.recorder.isStalled = false;
+    await app.advanceSeconds(5);
+
+    expect(app.listClipRows()).toMatchObject([
+      { state: 'saved', durationS: 60, recovery: null },
+      { state: 'recording' },
+    ]);
+  });
+
   it('resumes by itself after a failed write and keeps the partial clip', async () => {
     const app = await launchRecordingApp();
     await app.advanceSeconds(20);
@@ -260,6 +297,30 @@ describe('a failing database', () => {
     await app.recording.lockRecentFootage();
 
     expect(app.state).toMatchObject({ notice: { kind: 'lockFailed' }, isLiveClipLocked: false });
+  });
+
+  it('does not report a stored lock as failed when only the checkpoint fails', async () => {
+    const app = await launchRecordingApp();
+    app.process.beforeWrite = (description) => {
+      if (description.includes('wal_checkpoint')) throw new Error('database or disk is full');
+    };
+
+    await app.recording.lockRecentFootage();
+
+    expect(app.state).toMatchObject({ notice: { kind: 'clipLocked' }, isLiveClipLocked: true });
+  });
+
+  it('saves the clip of a failed stop when the next trip starts', async () => {
+    const app = await launchRecordingApp();
+    await app.advanceSeconds(10);
+    failDatabaseWrites(app);
+    await app.stopTrip();
+    app.process.beforeWrite = () => {};
+
+    await app.startTrip();
+
+    expect(app.listClipRows()).toMatchObject([{ state: 'saved' }, { state: 'recording' }]);
+    expect(app.listTripRows()).toMatchObject([{ state: 'interrupted' }, { state: 'recording' }]);
   });
 
   it('still stops the camera, and the next launch saves the clip', async () => {

@@ -64,6 +64,30 @@ describe('the Lock button', () => {
     expect(listLockStates(app)).toEqual([true]);
   });
 
+  it('says that there is no video when the window holds only a pending retry', async () => {
+    const app = await launchRecordingApp();
+    await app.advanceSeconds(20);
+    app.recorder.interruptCapture('unknown');
+    await app.advanceSeconds(40);
+    app.recorder.startDelayMs = 7000;
+    app.recorder.restoreCamera();
+    await flushPromises();
+
+    await app.recording.lockRecentFootage();
+
+    expect(app.state.notice?.kind).toBe('nothingToLock');
+  });
+
+  it('reaches a clip that ran on while the next one was slow to start', async () => {
+    const app = await launchRecordingApp();
+    app.recorder.startDelayMs = 4000;
+    await app.advanceSeconds(92);
+
+    await app.recording.lockRecentFootage();
+
+    expect(listLockStates(app)).toEqual([true, true]);
+  });
+
   it('keeps its window through a kill', async () => {
     const app = await launchRecordingApp();
     await app.advanceSeconds(20);
@@ -184,6 +208,15 @@ describe('incident detection', () => {
         isLiveClipLocked: false,
         notice: { kind: 'eventMarkedOnly' },
       });
+    });
+
+    it('reports an event inside a clip that is already locked as locked', async () => {
+      const app = await launchHalfLockedApp();
+      await app.recording.lockRecentFootage();
+
+      emitCollision(app);
+
+      expect(app.state.notice?.kind).toBe('impactLocked');
     });
 
     it('still obeys the Lock button', async () => {

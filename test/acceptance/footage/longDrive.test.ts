@@ -1,12 +1,12 @@
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import type { ClipRow } from '../../../src/services/storage/ClipRepository';
 import { BYTES_PER_GB } from '../../../src/utils/units';
 import { listClipGapsMs } from './clipGaps';
-import { type FootageApp, launchRecordingApp } from './FootageApp';
+import { type FootageApp, launchApp, launchRecordingApp } from './FootageApp';
 
 const HOUR_COUNT = 12;
 /** 25 bytes leaked each second would exceed this over 10 hours. */
@@ -61,4 +61,19 @@ it('leaves no listener or timer behind after many trips', async () => {
   }
 
   expect(countResources(app)).toMatchObject({ listenerCounts: [1, 0, 1], timerCount: 0 });
+});
+
+// On the phone, each query that is built prepares a statement that is never finalized.
+it('builds no query between clip boundaries, even over the limit', async () => {
+  const app = await launchApp();
+  await app.seedClips([{ sizeBytes: 6 * BYTES_PER_GB, locked: true }]);
+  await app.startTrip({ allowsSingleClip: true });
+  await app.driveSeconds(1);
+  const builders = (['select', 'insert', 'update', 'delete', 'transaction'] as const).map((name) =>
+    vi.spyOn(app.process.database, name),
+  );
+
+  await app.driveSeconds(10);
+
+  expect(builders.flatMap((builder) => builder.mock.calls)).toHaveLength(0);
 });
