@@ -49,6 +49,9 @@ function createFuelStopScenario(name: string, track: LatLon[], atM: number): Dri
   });
 }
 
+/** The approach road keeps the two ends apart. */
+const OPEN_HAIRPINS = [...createLine([-1000, 0]), ...HAIRPINS];
+
 export const DRIVE_SCENARIOS: DriveScenario[] = [
   createScenario('a loop', LOOP),
   createScenario('an out-and-back on one road', OUT_AND_BACK),
@@ -62,6 +65,7 @@ export const DRIVE_SCENARIOS: DriveScenario[] = [
     getExpectedProgressM: (drivenM) => (drivenM < 150 ? null : 2224 + drivenM),
   }),
   createScenario('a track in reverse', CORNER, [...CORNER].reverse()),
+  createScenario('stacked hairpins in reverse', OPEN_HAIRPINS, [...OPEN_HAIRPINS].reverse()),
   createScenario('a loop in reverse', LOOP, [...LOOP].reverse(), {
     getExpectedProgressM: (drivenM) => (drivenM < 200 ? null : drivenM),
   }),

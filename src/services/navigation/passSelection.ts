@@ -37,20 +37,20 @@ export function isAligned(projection: Projection, motion: Motion): boolean {
   return motion.headingDeg !== null && getHeadingErrorDeg(projection, motion) <= ALIGNED_ANGLE_DEG;
 }
 
-/** The projection that best fits the position and heading, with `getPathCost` added to its cost. */
-export function selectBestProjection(
-  projections: Projection[],
+/** The projection that best fits the position and heading, with `getPriorCost` added to its cost. */
+export function selectBestProjection<Pass extends Projection>(
+  projections: Pass[],
   motion: Motion,
-  getPathCost: (pathM: number) => number,
-): Projection | null {
+  getPriorCost: (projection: Pass) => number,
+): Pass | null {
   const headingWeight = motion.isHeadingMeasured ? 4 : 0.5;
-  let best: Projection | null = null;
+  let best: Pass | null = null;
   let bestCost = Infinity;
   for (const projection of projections) {
     const cost =
       (projection.offsetM / POSITION_SIGMA_M) ** 2 / 2 +
       headingWeight * (1 - getAlignment(projection, motion)) +
-      getPathCost(projection.pathM);
+      getPriorCost(projection);
     if (cost >= bestCost) continue;
     best = projection;
     bestCost = cost;

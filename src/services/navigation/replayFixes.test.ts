@@ -76,6 +76,12 @@ describe('deviation', () => {
     expect(results[30].state).toBe('offRoute');
   });
 
+  it('does not follow from 8 s off route without a measured speed and heading', () => {
+    const fixes = driveBeside(80, 8).map((fix) => ({ ...fix, speedMps: null, headingDeg: null }));
+
+    expect(listStates(replayFixes([STRAIGHT], fixes))).toEqual(['onRoute', 'arrived']);
+  });
+
   it('ends with the first fix that is back on the route', () => {
     expect(replayFixes([STRAIGHT], driveBeside(80, 10))[31].state).toBe('onRoute');
   });
@@ -137,6 +143,19 @@ describe('starting', () => {
 
     expect(listStates(results)).not.toContain('arrived');
     expect(results.at(-1).progressM).toBeCloseTo(300, -2);
+  });
+
+  it('backwards from the end of a track that ends near its start reverses it', () => {
+    const fixes = simulateDrive([...HAIRPINS].reverse(), { speedMps: 10 });
+
+    expect(replayFixes([HAIRPINS], fixes)[5].progressM).toBeCloseTo(50, -1);
+  });
+
+  it('towards a loop, in line with its last leg, does not reverse it', () => {
+    const loop = createLine([0, 0], [800, 0], [800, 800], [0, 800], [0, 0]);
+    const fixes = simulateDrive(createLine([0, -200], [0, 0], [80, 0]), { speedMps: 10 });
+
+    expect(replayFixes([loop], fixes).at(-1).progressM).toBeCloseTo(80, -1);
   });
 
   it('and turning straight back on an out-and-back does not arrive', () => {

@@ -13,7 +13,7 @@ import {
   selectBestProjection,
 } from './passSelection';
 import type { Projection } from './projection';
-import { clamp, getBearingAt, type RouteLine } from './routeLine';
+import { clamp, getBearingAt, isRoundTrip, type RouteLine } from './routeLine';
 
 /** Falling back this far is travel against the line, not noise. */
 export const MAX_BACKTRACK_M = 60;
@@ -26,8 +26,10 @@ const END_ZONE_M = 50;
 const DIRECTION_CONFIRMATION_M = 200;
 /** The standard deviation of a predicted position, as a share of its tolerance. */
 const PATH_SIGMA_RATIO = 0.4;
-/** After this much travel without a match, being near the line no longer counts as on it. */
-const MAX_UNMATCHED_M = 250;
+/** After this much travel near the line without a match, being near it no longer counts as on it. */
+const MAX_UNMATCHED_NEAR_LINE_M = 250;
+/** Where both directions fit a first fix, as on an out-and-back, the track's own is taken. */
+const REVERSAL_COST = 2;
 /** A skip up to this long cuts a bend; a longer one goes to another part of the route. */
 const MAX_SHORT_SKIP_M = 200;
 /** Travel along another pass that it takes to move there. */
@@ -40,6 +42,8 @@ export interface RouteMatch {
   isMatched: boolean;
   /** Travel since the last matched fix. */
   unmatchedM: number;
+  /** The last part of `unmatchedM` during which some pass was within 50 m. */
+  unmatchedNearLineM: number;
   /** Net progress since the line was joined, without skipped parts. */
   advancedM: number;
   /** How far `pathM` has fallen back from its recent maximum, up to `MAX_BACKTRACK_M`. */
@@ -65,6 +69,7 @@ export function createMatch(pathM: number, isReversed = false): RouteMatch {
     pathM,
     isMatched: true,
     unmatchedM: 0,
+    unmatchedNearLineM: 0,
     advancedM: 0,
     backtrackM: 0,
     candidates: [],
@@ -80,6 +85,10 @@ export function getMaxJoinPathM(line: RouteLine, position: LatLon): number {
   return line.pathLengthM - Math.min(endZoneM, line.pathLengthM / 2);
 }
 
+function getJoinCost(pathErrorM: number): number {
+  return Math.log1p(Math.abs(pathErrorM) / 100);
+}
+
 /** The first match: the pass that fits best, preferring those near `expectedPathM`. */
 export function joinLine(
   projections: Projection[],
@@ -89,9 +98,34 @@ export function joinLine(
   const best = selectBestProjection(
     projections.filter(({ isInGap }) => !isInGap),
     motion,
-    (pathM) => Math.log1p(Math.abs(pathM - expectedPathM) / 100),
+    ({ pathM }) => getJoinCost(pathM - expectedPathM),
   );
   return best && createMatch(best.pathM);
+}
+
+/** The first match anywhere on a track. A rider who begins at its end rides it in reverse. */
+export function joinTrack(
+  line: RouteLine,
+  { position, projections, motion }: Observation,
+): RouteMatch | null {
+  const maxPathM = getMaxJoinPathM(line, position);
+  const candidates = projections
+    .filter(({ isInGap }) => !isInGap)
+    .map((pass) =>
+      pass.pathM <= maxPathM
+        ? createCandidate(pass)
+        : createReversedCandidate(pass, line.pathLengthM),
+    );
+  const best = selectBestProjection(
+    candidates,
+    motion,
+    ({ pathM, isReversed }) => getJoinCost(pathM) + (isReversed ? REVERSAL_COST : 0),
+  );
+  if (!best) return null;
+  // Near the end of a round trip, only travel back along the line rules out going to its start.
+  const isAlongPass = best.offsetM <= NEAR_OFFSET_M && isAligned(best, motion);
+  if (best.isReversed && isRoundTrip(line) && !isAlongPass) return null;
+  return createMatch(best.pathM, best.isReversed);
 }
 
 /** The projection that continues `match` without a skip. */
@@ -116,7 +150,8 @@ function findCurrentPass(
   return selectBestProjection(
     reachable,
     motion,
-    (pathM) => ((pathM - expectedPathM - turnaroundM) / (toleranceM * PATH_SIGMA_RATIO)) ** 2 / 2,
+    ({ pathM }) =>
+      ((pathM - expectedPathM - turnaroundM) / (toleranceM * PATH_SIGMA_RATIO)) ** 2 / 2,
   );
 }
 
@@ -141,9 +176,9 @@ export function isDirectionConfirmed(match: RouteMatch): boolean {
 }
 
 /** Near the line but along no pass of it, as when riding another part of it the wrong way. */
-export function isFollowingNoPass({ unmatchedM, candidates }: RouteMatch, motion: Motion): boolean {
-  if (unmatchedM <= MAX_UNMATCHED_M || candidates.length === 0) return false;
-  return candidates.every(
+export function isFollowingNoPass(match: RouteMatch, motion: Motion): boolean {
+  if (match.unmatchedNearLineM <= MAX_UNMATCHED_NEAR_LINE_M) return false;
+  return match.candidates.every(
     (candidate) => candidate.supportM === 0 && getAlignment(candidate, motion) < 0.5,
   );
 }
@@ -219,7 +254,9 @@ export function updateMatch(
     return { ...createMatch(supported.pathM, supported.isReversed), advancedM: match.advancedM };
   }
   if (!current) {
-    return { ...match, isMatched: false, unmatchedM: match.unmatchedM + stepM, candidates };
+    const unmatchedM = match.unmatchedM + stepM;
+    const unmatchedNearLineM = candidates.length > 0 ? match.unmatchedNearLineM + stepM : 0;
+    return { ...match, isMatched: false, unmatchedM, unmatchedNearLineM, candidates };
   }
   const pathM = clamp(smoothPathM(expectedPathM, current.pathM, motion), 0, line.pathLengthM);
   const advancedM = isDirectionConfirmed(match)

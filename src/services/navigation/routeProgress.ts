@@ -18,6 +18,7 @@ import {
   isDirectionConfirmed,
   isFollowingNoPass,
   joinLine,
+  joinTrack,
   MAX_BACKTRACK_M,
   type Observation,
   type RouteMatch,
@@ -95,24 +96,16 @@ function getElapsedMs({ fixes }: RouteProgress, fix: LocationFix): number {
 function findFirstMatch(
   line: RouteLine,
   { options, pathM }: RouteProgress,
-  { position, projections, motion }: Observation,
+  observation: Observation,
 ): RouteMatch | null {
+  const { position, projections, motion } = observation;
   if (options.kind === 'directions' || pathM > 0) return joinLine(projections, motion, pathM);
-  const isLedToStart = options.joinAt === 'start';
+  const maxStartPathM = Math.min(getMaxJoinPathM(line, position), START_LENGTH_M);
+  const startPasses = projections.filter((projection) => projection.pathM <= maxStartPathM);
+  const startMatch = joinLine(startPasses, motion, 0);
   const isAtStart = getDistanceM(position, line.vertices[0]) <= START_TOLERANCE_M;
-  const maxPathM = Math.min(
-    getMaxJoinPathM(line, position),
-    isLedToStart || isAtStart ? START_LENGTH_M : Infinity,
-  );
-  const match = joinLine(
-    projections.filter((projection) => projection.pathM <= maxPathM),
-    motion,
-    0,
-  );
-  if (match || isLedToStart || isRoundTrip(line)) return match;
-  // A rider who begins at the far end of a track rides it in reverse.
-  const endMatch = joinLine(projections, motion, line.pathLengthM);
-  return endMatch && createMatch(line.pathLengthM - endMatch.pathM, true);
+  if (isAtStart || options.joinAt === 'start') return startMatch;
+  return joinTrack(line, observation) ?? startMatch;
 }
 
 function updateDeviation(
