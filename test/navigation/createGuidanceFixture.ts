@@ -43,9 +43,12 @@ export function createDestinationTarget(route: DirectionsRoute): GuidanceTarget 
 /** The guidance and voice services on fakes. Passing an earlier `keyValueStore` is a relaunch. */
 export function createGuidanceFixture(
   directions: Directions,
-  { keyValueStore = new FakeKeyValueStore(), savedRoutes = [] as Route[] } = {},
+  {
+    clock = new FakeClock(),
+    keyValueStore = new FakeKeyValueStore(),
+    savedRoutes = [] as Route[],
+  } = {},
 ) {
-  const clock = new FakeClock();
   const speaker = new FakeSpeaker();
   const errors: unknown[] = [];
   const adapters = {

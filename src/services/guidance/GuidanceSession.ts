@@ -1,13 +1,14 @@
 import type { Clock } from '../../types/device';
 import type { LocationFix } from '../../types/geo';
 import type { GuidanceTarget } from '../../types/guidance';
+import { Emitter } from '../../utils/emitter';
 import { PROVIDER_TIMEOUT_MS, RATE_LIMIT_BACKOFF_MS } from '../../utils/providerRequest';
+import { runInSlices, type SliceOptions } from '../../utils/runInSlices';
 import { createOriginWaypoint } from '../navigation/fixQuality';
 import { reverseSegments } from '../navigation/routeLine';
 import { planRoadRoute, planTrackInSteps, type RoutePlan } from '../navigation/routePlan';
 import { findRejoinPathM } from '../navigation/routeProgress';
 import { createWaypointAt } from '../navigation/trackWaypoints';
-import { runInSlices } from '../routeImport/runInSlices';
 import { type Connector, isConnecting, planConnector } from './connector';
 import type { RequestRoute } from './createRouteRequester';
 import { addRoadData } from './roadData';
@@ -36,6 +37,7 @@ export class GuidanceSession {
   averageSpeedMps = INITIAL_AVERAGE_SPEED_MPS;
 
   private readonly abortController = new AbortController();
+  private readonly fixEvents = new Emitter<void>();
   private reroute: { startedAtMs: number; isPending: boolean; isRetry: boolean } | null = null;
   private roadDataWaitEndMs = -Infinity;
   private roadDataRetryMs = Infinity;
@@ -72,6 +74,7 @@ export class GuidanceSession {
 
   applyFix(fix: LocationFix): void {
     this.fix = fix;
+    this.fixEvents.emit();
     const { follower } = this;
     if (!follower) return;
     follower.applyFix(fix);
@@ -89,12 +92,10 @@ export class GuidanceSession {
     this.reroute = null;
   }
 
-  private readonly runSteps = <Result>(steps: Generator<void, Result>): Promise<Result | null> =>
-    runInSlices(steps, {
-      clock: this.context.clock,
-      signal: this.abortController.signal,
-      onProgress: () => {},
-    });
+  private get sliceOptions(): SliceOptions {
+    const { signal } = this.abortController;
+    return { clock: this.context.clock, signal, wakeEvents: this.fixEvents };
+  }
 
   private followPlan(plan: RoutePlan, resumeFraction: number): RouteFollower {
     const resumePathM = resumeFraction * plan.line.pathLengthM;
@@ -116,8 +117,9 @@ export class GuidanceSession {
       return context.onChange();
     }
     const { segments } = target.route;
-    const plan = await this.runSteps(
+    const plan = await runInSlices(
       planTrackInSteps(target.isReversed ? reverseSegments(segments) : segments),
+      this.sliceOptions,
     );
     if (!plan) return;
     const follower = this.followPlan(plan, this.resumeFraction);
@@ -130,7 +132,7 @@ export class GuidanceSession {
     if (this.target.kind !== 'track' || this.abortController.signal.aborted) return;
     this.roadDataRetryMs = Infinity;
     const { clock, requestRoute } = this.context;
-    const context = { requestRoute, runSteps: this.runSteps };
+    const context = { requestRoute, ...this.sliceOptions };
     const plan = await addRoadData(context, this.target.route, follower.plan);
     this.roadDataWaitEndMs = -Infinity;
     if (!plan) {

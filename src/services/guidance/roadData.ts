@@ -2,10 +2,11 @@ import { type DirectionsRoute, MAX_WAYPOINT_COUNT } from '../../types/directions
 import type { LatLon } from '../../types/geo';
 import type { Route } from '../../types/route';
 import { getDistanceM } from '../../utils/geo';
+import { runAsSlice, runInSlices, type SliceOptions } from '../../utils/runInSlices';
 import { applyRoadLegs, findRoadLegsInSteps, type RoadLeg } from '../navigation/roadLegs';
 import type { RouteLine } from '../navigation/routeLine';
 import { planRoadRouteInSteps, type RoadRoute, type RoutePlan } from '../navigation/routePlan';
-import { selectTrackWaypoints, type TrackWaypoint } from '../navigation/trackWaypoints';
+import { selectTrackWaypointsInSteps, type TrackWaypoint } from '../navigation/trackWaypoints';
 import type { RequestRoute } from './createRouteRequester';
 
 /** The points of a GPX `rte` that are on average farther apart are stops, not a drawn line. */
@@ -14,20 +15,20 @@ const MAX_SPARSE_POINT_COUNT = 500;
 /** A stop farther than this from every road is on a trail that the road data lacks. */
 const MAX_SNAP_DISTANCE_M = 250;
 
-export interface RoadDataContext {
+interface RoadDataContext extends SliceOptions {
   requestRoute: RequestRoute;
-  /** Runs a long computation without blocking. Resolves null once guidance has stopped. */
-  runSteps<Result>(steps: Generator<void, Result>): Promise<Result | null>;
 }
 
-/** A request failed in a way that can pass. */
+/** A request failed with a transient error. */
 class RetryableFailure extends Error {}
 
 async function requestOrThrow(
-  { requestRoute }: RoadDataContext,
+  context: RoadDataContext,
   waypoints: LatLon[],
 ): Promise<DirectionsRoute | null> {
-  const { route, isRetryable } = await requestRoute(waypoints);
+  if (context.signal.aborted) return null;
+  // Directions are computed on this thread, so consecutive requests would block it together.
+  const { route, isRetryable } = await runAsSlice(() => context.requestRoute(waypoints), context);
   if (isRetryable) throw new RetryableFailure();
   return route;
 }
@@ -85,7 +86,7 @@ async function findRoadLegs(
     context,
     waypoints.map(({ waypoint }) => waypoint),
   );
-  if (route) return (await context.runSteps(findRoadLegsInSteps(line, waypoints, route))) ?? [];
+  if (route) return (await runInSlices(findRoadLegsInSteps(line, waypoints, route), context)) ?? [];
   if (waypoints.length === 2) return [];
   const middleIndex = Math.floor(waypoints.length / 2);
   return [
@@ -107,8 +108,9 @@ export async function addRoadData(
     const roadRoute = isSparse(route, plan.line)
       ? await routeThroughStops(context, plan.line.points)
       : null;
-    if (roadRoute) return await context.runSteps(planRoadRouteInSteps(roadRoute));
-    const legs = await findRoadLegs(context, plan.line, selectTrackWaypoints(plan.line));
+    if (roadRoute) return await runInSlices(planRoadRouteInSteps(roadRoute), context);
+    const waypoints = await runInSlices(selectTrackWaypointsInSteps(plan.line), context);
+    const legs = await findRoadLegs(context, plan.line, waypoints ?? []);
     return legs.length > 0 ? applyRoadLegs(plan, legs) : plan;
   } catch (error) {
     if (error instanceof RetryableFailure) return null;

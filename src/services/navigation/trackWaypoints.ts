@@ -70,7 +70,7 @@ export function createWaypointAt(line: RouteLine, pathM: number): Waypoint {
 }
 
 /** Up to 25 waypoints: the ends of the track, and the points where its shape needs them most. */
-export function selectTrackWaypoints(line: RouteLine): TrackWaypoint[] {
+export function* selectTrackWaypointsInSteps(line: RouteLine): Generator<void, TrackWaypoint[]> {
   const legs = [measureLeg(line, 0, line.pathLengthM)];
   while (legs.length < MAX_WAYPOINT_COUNT - 1) {
     const leg = legs.reduce((first, second) =>
@@ -83,6 +83,7 @@ export function selectTrackWaypoints(line: RouteLine): TrackWaypoint[] {
       measureLeg(line, leg.fromPathM, leg.splitPathM),
       measureLeg(line, leg.splitPathM, leg.toPathM),
     );
+    yield;
   }
   return [0, ...legs.map(({ toPathM }) => toPathM)]
     .filter((pathM) => !isInGap(line, pathM))

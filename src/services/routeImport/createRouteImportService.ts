@@ -8,11 +8,11 @@ import type {
   RouteImportState,
   RouteRejection,
 } from '../../types/routeImport';
+import { runInSlices } from '../../utils/runInSlices';
 import { BYTES_PER_MB } from '../../utils/units';
 import type { RouteRepository } from '../routes/createRouteRepository';
 import { type PreparedRoute, prepareRoute } from './prepareRoute';
 import { RouteFileError } from './routeFileError';
-import { runInSlices } from './runInSlices';
 
 const MAX_FILE_SIZE_BYTES = 20 * BYTES_PER_MB;
 
