@@ -51,8 +51,6 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: PRIMARY_COLOR,
     },
-    // Without it, expo-sensors samples at 5 Hz from Android 12, too slowly to see an impact.
-    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     intentFilters: ROUTE_FILE_INTENT_FILTERS,
   },

@@ -157,7 +157,6 @@ describe('the Android project', async () => {
       'FOREGROUND_SERVICE_CAMERA',
       'FOREGROUND_SERVICE_LOCATION',
       'FOREGROUND_SERVICE_MICROPHONE',
-      'HIGH_SAMPLING_RATE_SENSORS',
       'INTERNET',
       'POST_NOTIFICATIONS',
       // expo-task-manager delivers locations through persisted jobs, which throw without it.

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppProviders, type AppProvidersProps } from '../../src/components/app/AppProviders';
+import { AppProviders } from '../../src/components/app/AppProviders';
 import { CarMap } from '../../src/components/car/CarMap';
 import { Icon, Text } from '../../src/components/ui';
 import { useServices } from '../../src/contexts/ServicesContext';
@@ -15,7 +15,8 @@ import type {
   CarDisplayState,
   CarMapTemplate,
 } from '../../src/types/carDisplay';
-import { PreviewMapView } from '../map/PreviewMapView';
+import { usePreviewViews } from '../phone/usePreviewViews';
+import type { DrawScene } from '../scene/sceneCanvas';
 import type { Simulator } from '../simulator/Simulator';
 import { type ActionProps, RoundButton } from './headUnitParts';
 import { EstimateBar, GuidanceCard, NavigationAlert, TripSelector } from './mapPanels';
@@ -113,21 +114,14 @@ function CarScreen({
 
 interface HeadUnitProps {
   carDisplay: CarDisplay;
+  drawScene: DrawScene;
   simulator: Simulator;
 }
 
 /** Stands in for CarPlay and Android Auto: it draws the descriptions that their adapter receives. */
-export function HeadUnit({ carDisplay, simulator }: HeadUnitProps): ReactElement | null {
+export function HeadUnit({ carDisplay, drawScene, simulator }: HeadUnitProps): ReactElement | null {
   const state = useStore(carDisplay.store);
-  const hasMapToken = useStore(simulator.store, (simulatorState) => simulatorState.hasMapToken);
-  const views = useMemo(
-    (): AppProvidersProps['views'] => ({
-      MapView: hasMapToken ? PreviewMapView : null,
-      CameraPreview: View,
-      Viewfinder: () => null,
-    }),
-    [hasMapToken],
-  );
+  const views = usePreviewViews(simulator, drawScene);
   if (!state) return null;
   return (
     <View role="region" aria-label="Car display" style={styles.bezel}>

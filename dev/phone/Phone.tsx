@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -8,8 +8,8 @@ import { Button, EmptyState } from '../../src/components/ui';
 import { useTheme } from '../../src/contexts/ThemeContext';
 import type { DrawScene } from '../scene/sceneCanvas';
 import type { Simulator } from '../simulator/Simulator';
-import { createPreviewViews } from './createPreviewViews';
 import { SystemBars } from './SystemBars';
+import { usePreviewViews } from './usePreviewViews';
 
 /** Rendering the router again would remount every screen, which leaving a real app does not do. */
 const MemoizedApp = memo(App);
@@ -34,11 +34,7 @@ function HomeScreen({ onOpenApp }: { onOpenApp: () => void }): ReactElement {
 export function Phone({ simulator, drawScene }: PhoneProps): ReactElement {
   const { device } = simulator.adapters;
   const isForeground = useStore(device, (state) => state.isForeground);
-  const hasMapToken = useStore(simulator.store, (state) => state.hasMapToken);
-  const views = useMemo(() => {
-    const previewViews = createPreviewViews(simulator, drawScene);
-    return hasMapToken ? previewViews : { ...previewViews, MapView: null };
-  }, [simulator, drawScene, hasMapToken]);
+  const views = usePreviewViews(simulator, drawScene);
   return (
     <AppProviders services={simulator.services} views={views}>
       <MemoizedApp services={simulator.services} views={views} />

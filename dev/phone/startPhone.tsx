@@ -54,7 +54,9 @@ export async function startPhone(): Promise<void> {
 
   registerRootComponent(() => <Phone simulator={simulator} drawScene={drawScene} />);
   renderOnStage('controls', () => <SimulatorControls simulator={simulator} />);
-  renderOnStage('car-display', () => <HeadUnit carDisplay={carDisplay} simulator={simulator} />);
+  renderOnStage('car-display', () => (
+    <HeadUnit carDisplay={carDisplay} drawScene={drawScene} simulator={simulator} />
+  ));
   await services.startup.startApp();
 
   const { directions } = createRegionProviders({ regions: services.regions, clock });

@@ -6,11 +6,16 @@ test('recording from the car display shows REC on the phone and saves a clip', a
   await page.getByRole('switch', { name: 'Car display connected' }).click();
 
   await pressCarButton(car, 'Record');
-  await expect(phone.getByText(/^REC \d/)).toBeVisible();
+  await expect(phone.getByText(/^REC \d/).filter({ visible: true })).toBeVisible();
   await expect(car.getByText(/Phone is recording/)).toBeVisible();
 
   await fastForward(phone, 3);
   await pressCarButton(car, 'Stop');
   await expect(car.getByText('Not recording')).toBeVisible();
-  await expect(phone.getByText(/^1 clip/).first()).toBeVisible();
+  await expect(
+    phone
+      .getByText(/^1 clip/)
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
 });

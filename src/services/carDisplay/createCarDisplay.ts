@@ -29,7 +29,7 @@ function followServices(
   session: StoreApi<CarSession>,
   commands: CarCommands,
 ): Unsubscribe[] {
-  const { drive, location, recording, routePreview, startup } = services;
+  const { drive, location, recording, routePreview, routes, startup } = services;
   return [
     startup.store.subscribe(() => session.setState({ screens: listStartupScreens(services) })),
     routePreview.store.subscribe(({ destination }, previous) => {
@@ -37,6 +37,13 @@ function followServices(
     }),
     drive.store.subscribe(({ startCount }, previous) => {
       if (startCount !== previous.startCount) session.setState({ screens: [] });
+    }),
+    routes.store.subscribe((state) => {
+      const isDeleted = (screen: CarScreen): boolean =>
+        'routeId' in screen && !state.routes.some(({ id }) => id === screen.routeId);
+      session.setState(({ screens }) => ({
+        screens: screens.filter((screen) => !isDeleted(screen)),
+      }));
     }),
     location.store.subscribe(({ fix }) => {
       if (fix) commands.runWaitingSearch().catch(services.reportError);
@@ -53,7 +60,7 @@ function followServices(
 
 /** Describes the car's screen from the shared stores. It needs no phone screen and no timer. */
 export function createCarDisplay(services: Services): CarDisplay {
-  const { guidance, permissions, recording, routePreview, routes, search, settings } = services;
+  const { guidance, permissions, recording, routePreview, search, settings } = services;
   const store = createStore<CarDisplayState | null>(() => null);
   const session = createStore(() => INITIAL_SESSION);
   const commands = new CarCommands(services, session);
@@ -72,7 +79,7 @@ export function createCarDisplay(services: Services): CarDisplay {
       services.drive.setCarConnected(isConnected);
       if (!isConnected) return store.setState(null, true);
 
-      const sources = [guidance, permissions, recording, routePreview, routes, search, settings];
+      const sources = [guidance, permissions, recording, routePreview, search, settings];
       subscriptions = [
         ...followServices(services, session, commands),
         ...sources.map((source) => source.store.subscribe(publishState)),

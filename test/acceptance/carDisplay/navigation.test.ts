@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 
-import { createTestServices } from '../../fakes/createTestServices';
+import { createTestServices, wireTestServices } from '../../fakes/createTestServices';
 import {
   createTrackTarget,
   DESTINATION,
@@ -173,6 +173,15 @@ describe('imported routes', () => {
     expect(services.recording.store.getState().status).toBe('recording');
   });
 
+  it('close their question when they are deleted on the phone', async () => {
+    const { app, car, services } = await createCarFixture();
+    await importTrack(app, 'Ridge', createNorthboundPoints(30));
+    await car.pressButtons('Where to?', 'Imported routes', 'Ridge');
+    services.routes.deleteRoute(services.routes.store.getState().routes[0].id);
+    await car.performAction({ type: 'goBack' });
+    expect(car.template?.title).toBe('Where to?');
+  });
+
   it('ask a distant driver where to join', async () => {
     const { app, car } = await createCarFixture();
     await importTrack(
@@ -215,6 +224,24 @@ describe('guidance', () => {
 
     await car.pressButtons('Done');
     expect(car.state.map.panel).toBeNull();
+  });
+
+  it('resumes the route of a killed app', async () => {
+    const { adapters, app } = await createCarFixture();
+    await startSearchedDrive(app, false);
+    const restartedApp = wireTestServices(adapters);
+    await restartedApp.services.startup.startApp();
+    const car = connectCar(restartedApp);
+    await car.pressButtons('Where to?', 'Continue your drive');
+    expect(car.state.map.panel).toMatchObject({ destination: { name: 'Easton' } });
+  });
+
+  it('mutes the voice on both displays', async () => {
+    const { app, car, services } = await createCarFixture();
+    await startSearchedDrive(app, false);
+    await car.pressButtons('Mute voice guidance');
+    expect(services.settings.store.getState().voiceOn).toBe(false);
+    expect(car.labels).toContain('Unmute voice guidance');
   });
 
   it('keeps recording after End route', async () => {

@@ -1,4 +1,4 @@
-import { memo, useCallback } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { MapViewProps } from '../../src/types/mapView';
@@ -14,7 +14,7 @@ const PausableMapView = memo<MapViewProps & { isPaused: boolean }>(
   (_previous, next) => next.isPaused,
 );
 
-export function createPreviewViews(simulator: Simulator, drawScene: DrawScene): PlatformViews {
+function createPreviewViews(simulator: Simulator, drawScene: DrawScene): PlatformViews {
   const drawRecorderPicture = (context: CanvasRenderingContext2D): void =>
     drawScene(context, simulator.adapters.recorder.camera);
   return {
@@ -26,4 +26,12 @@ export function createPreviewViews(simulator: Simulator, drawScene: DrawScene): 
       return <SceneView draw={useCallback((context) => drawScene(context, camera), [camera])} />;
     },
   };
+}
+
+export function usePreviewViews(simulator: Simulator, drawScene: DrawScene): PlatformViews {
+  const hasMapToken = useStore(simulator.store, (state) => state.hasMapToken);
+  return useMemo(() => {
+    const views = createPreviewViews(simulator, drawScene);
+    return hasMapToken ? views : { ...views, MapView: null };
+  }, [simulator, drawScene, hasMapToken]);
 }
