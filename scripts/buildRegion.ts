@@ -1,16 +1,16 @@
 // Usage: npm run -s region:build -- EXTRACT OUTPUT
 import { statSync } from 'node:fs';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { resolveArgumentPath } from './commandInput';
 import { buildRegionFile } from './regionBuilder/buildRegionFile';
 import { runCommand } from './runCommand';
 
 runCommand(async () => {
   const { positionals } = parseArgs({ allowPositionals: true });
   if (positionals.length !== 2) throw new Error('Usage: npm run -s region:build -- EXTRACT OUTPUT');
-  const [extractPath, outputPath] = positionals;
-  if (path.resolve(extractPath) === path.resolve(outputPath)) {
+  const [extractPath, outputPath] = positionals.map(resolveArgumentPath);
+  if (extractPath === outputPath) {
     throw new Error(`OUTPUT must differ from EXTRACT, received ${outputPath} for both`);
   }
 

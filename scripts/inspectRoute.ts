@@ -1,13 +1,11 @@
 // Usage: npm run -s route:inspect -- FILE...
 import { describeRejection } from '../src/services/routeImport/describeRejection';
 import { createInMemoryRouteServices } from './routeFiles';
+import { runCommand } from './runCommand';
 
-async function inspectRoutes(filePaths: string[]): Promise<void> {
-  if (filePaths.length === 0) {
-    console.error('Usage: npm run -s route:inspect -- FILE...');
-    process.exitCode = 2;
-    return;
-  }
+runCommand(async () => {
+  const filePaths = process.argv.slice(2);
+  if (filePaths.length === 0) throw new Error('Usage: npm run -s route:inspect -- FILE...');
   const { routes, routeImport } = await createInMemoryRouteServices();
   for (const file of filePaths) {
     const result = await routeImport.importUri(file);
@@ -21,6 +19,4 @@ async function inspectRoutes(filePaths: string[]): Promise<void> {
       routes.deleteRoute(id);
     }
   }
-}
-
-void inspectRoutes(process.argv.slice(2));
+});

@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import { createRegionPlaceSearch } from '../src/services/places/createRegionPlaceSearch';
 import type { LatLon } from '../src/types/geo';
 import { NEARBY_RADIUS_M, PLACE_CATEGORIES, type PlaceCategory } from '../src/types/place';
-import { loadRegionFile } from './regionBuilder/loadRegion';
+import { loadRegionArgument } from './commandInput';
 import { runCommand } from './runCommand';
 
 const USAGE =
@@ -33,7 +33,7 @@ runCommand(async () => {
   if (positionals.length !== 1 || near === undefined || !hasOneQuery) throw new Error(USAGE);
 
   const center = parseCenter(near);
-  const region = await loadRegionFile(positionals[0]);
+  const region = await loadRegionArgument(positionals[0]);
   // The named region is searched wherever the center is.
   const placeSearch = createRegionPlaceSearch({ regions: { findRegions: () => [region] } });
   const places = await (text === undefined

@@ -46,12 +46,20 @@ describe('route:replay', () => {
     ]);
   });
 
+  it('accepts a fix that has only a time and a position', async () => {
+    const [[start]] = GAP_SCENARIO.segments;
+
+    const rows = await runReplay(createGpx(GAP_SCENARIO.segments), [{ timestampMs: 0, ...start }]);
+
+    expect(rows).toEqual([{ state: 'onRoute', progressM: 0 }]);
+  });
+
   it('names the field of an invalid fix', async () => {
     const replay = runReplay(createGpx(GAP_SCENARIO.segments), [{ timestampMs: 0, lat: '47' }]);
 
     await expect(replay).rejects.toMatchObject({
       code: 1,
-      stderr: expect.stringContaining('0.lat'),
+      stderr: expect.stringContaining('[0].lat'),
     });
   });
 });

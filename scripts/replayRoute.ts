@@ -1,15 +1,14 @@
 // Usage: npm run -s route:replay -- FILE FIXES.json
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-
 import * as z from 'zod';
 
 import { replayFixes } from '../src/services/navigation/replayFixes';
 import { describeRejection } from '../src/services/routeImport/describeRejection';
-import type { LocationFix } from '../src/types/geo';
 import type { Route } from '../src/types/route';
+import { readJsonArgument } from './commandInput';
 import { createInMemoryRouteServices } from './routeFiles';
 import { runCommand } from './runCommand';
+
+const DEFAULT_ACCURACY_M = 10;
 
 /** Absent, null and the -1 that iOS reports all mean that there is no measurement. */
 const measurementSchema = z
@@ -24,7 +23,7 @@ const fixesSchema = z.array(
     lon: z.number().min(-180).max(180),
     speedMps: measurementSchema,
     headingDeg: measurementSchema,
-    accuracyM: z.number().nonnegative(),
+    accuracyM: measurementSchema.transform((value) => value ?? DEFAULT_ACCURACY_M),
   }),
 );
 
@@ -40,19 +39,11 @@ async function readRoute(filePath: string): Promise<Route> {
   return route;
 }
 
-async function readFixes(filePath: string): Promise<LocationFix[]> {
-  const text = await readFile(path.resolve(process.env.INIT_CWD ?? '', filePath), 'utf8');
-  const result = fixesSchema.safeParse(JSON.parse(text));
-  if (result.success) return result.data;
-  const [{ path: fieldPath, message }] = result.error.issues;
-  throw new Error(`${filePath}: ${message} at ${fieldPath.join('.')}`);
-}
-
 runCommand(async () => {
   const filePaths = process.argv.slice(2);
   if (filePaths.length !== 2) throw new Error('Usage: npm run -s route:replay -- FILE FIXES.json');
   const { segments } = await readRoute(filePaths[0]);
-  const results = replayFixes(segments, await readFixes(filePaths[1]));
+  const results = replayFixes(segments, await readJsonArgument(filePaths[1], fixesSchema));
   const rows = results.map(({ state, progressM }) => ({
     state,
     progressM: Number(progressM.toFixed(1)),

@@ -6,10 +6,10 @@ import { createRouteServices } from '../src/services/routes/createRouteServices'
 import type { ExternalFile } from '../src/types/files';
 import { systemClock } from '../src/utils/systemClock';
 import { createTestDatabase } from '../test/fakes/createTestDatabase';
+import { resolveArgumentPath } from './commandInput';
 
 async function openFile(filePath: string): Promise<ExternalFile> {
-  // npm runs scripts in the project root and keeps the caller's directory in INIT_CWD.
-  const uri = path.resolve(process.env.INIT_CWD ?? '', filePath);
+  const uri = resolveArgumentPath(filePath);
   const { size } = await stat(uri);
   return { uri, name: path.basename(uri), sizeBytes: size, readBytes: () => readFile(uri) };
 }
