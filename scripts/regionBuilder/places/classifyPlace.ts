@@ -36,6 +36,16 @@ const KEYWORDS_BY_CATEGORY: Record<PlaceCategory, string> = {
   restArea: 'rest area',
 };
 
+/** Words that users type for a type of place, besides the value of its tag. */
+const KEYWORDS_BY_TAG: Record<string, string | undefined> = {
+  'aeroway=aerodrome': 'airport',
+  'aeroway=terminal': 'airport',
+  'amenity=pharmacy': 'chemist drugstore',
+  'railway=halt': 'train railway station',
+  'railway=station': 'train railway',
+  'tourism=camp_site': 'campsite campground camping',
+};
+
 const PROMINENCE_BY_TAG: Record<string, number | undefined> = {
   'place=city': 200,
   'place=town': 40,
@@ -134,7 +144,7 @@ export function classifyPlace(tags: OsmTags): PlaceKind | null {
   const prominences = typeTags.map((tag) => PROMINENCE_BY_TAG[tag] ?? DEFAULT_PROMINENCE);
   if (tags.aeroway === 'aerodrome' && tags.iata) prominences.push(COMMERCIAL_AIRPORT_PROMINENCE);
   const keywords = [tags.amenity, tags.shop, tags.tourism, tags.leisure, tags.railway];
-  if (tags.aeroway) keywords.push('airport');
+  keywords.push(...typeTags.map((tag) => KEYWORDS_BY_TAG[tag]));
   return { category: null, prominence: Math.max(...prominences), keywords: keywords.join(' ') };
 }
 

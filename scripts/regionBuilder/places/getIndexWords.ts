@@ -1,4 +1,4 @@
-import { splitQuery, splitWords } from '../../../src/services/places/searchWords';
+import { joinCodes, splitQuery, splitWords } from '../../../src/services/places/searchWords';
 
 /** Spellings that users type for a word and that are not a prefix of it. */
 const SYNONYMS = new Map([
@@ -10,7 +10,10 @@ const SYNONYMS = new Map([
   ['court', 'ct'],
   ['mount', 'mt'],
   ['saint', 'st'],
+  ['sant', 'st'],
   ['st', 'saint'],
+  ['avenida', 'avda'],
+  ['avinguda', 'avda'],
   ['centre', 'center'],
   ['center', 'centre'],
 ]);
@@ -28,7 +31,7 @@ function getSuffixes(word: string): string[] {
 /** Every word that finds `text`: "Co-op Road" gives co, op, coop, road and rd. */
 export function getIndexWords(text: string): string[] {
   const words = new Set<string>();
-  for (const chunk of text.split(/\s+/)) {
+  for (const chunk of `${text} ${joinCodes(text)}`.split(/\s+/)) {
     if (chunk === '&') words.add('and');
     const parts = splitWords(chunk);
     if (parts.length > 1)

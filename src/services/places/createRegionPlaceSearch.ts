@@ -9,17 +9,17 @@ import { ProviderError } from '../../types/providerError';
 import type { RegionDatabase, RegionLookup } from '../../types/region';
 import { getDistanceM } from '../../utils/geo';
 import { createSearchOrigin, toPlace } from './placeRows';
-import { splitQuery } from './searchWords';
+import { listQueryVariants } from './searchWords';
 import { selectMatchingRows, sortByCost } from './selectMatchingRows';
 import { selectNearbyRows } from './selectNearbyRows';
 import { sortByDistance } from './sortByDistance';
 import { MATCH_FACTORS, type RankedRow } from './textQueries';
 
-/** Further words of a query are ignored. */
-const MAX_QUERY_WORD_COUNT = 12;
-
 /** Overlapping regions of different dates can position the same place slightly differently. */
 const SAME_PLACE_DISTANCE_M = 25;
+
+/** A street is stored once per locality that it runs through. */
+const SAME_STREET_DISTANCE_M = 1500;
 
 const MAX_PARTIAL_MATCH_RATIO = 4;
 
@@ -44,6 +44,20 @@ function removeWeakMatches(rows: RankedRow[]): RankedRow[] {
   return rows.filter((row) => isFullMatch(row) || row.cost <= maxCost);
 }
 
+/** A street stands in for an unmapped house number, unless another part of it has that house. */
+function removeSupersededStreets(rows: RankedRow[]): RankedRow[] {
+  const houses = rows
+    .filter(({ category, factor }) => category === 'address' && factor === MATCH_FACTORS.exact)
+    .map(toPlace);
+  const hasHouse = (street: Place): boolean =>
+    houses.some(
+      (house) =>
+        house.name.endsWith(` ${street.name}`) &&
+        getDistanceM(house, street) < SAME_STREET_DISTANCE_M,
+    );
+  return rows.filter((row) => row.factor !== MATCH_FACTORS.streetOnly || !hasHouse(toPlace(row)));
+}
+
 export function createRegionPlaceSearch({ regions }: { regions: RegionLookup }): PlaceSearch {
   function getDatabases(center: LatLon): RegionDatabase[] {
     const databases = regions.findRegions(center).map(({ database }) => database);
@@ -54,12 +68,15 @@ export function createRegionPlaceSearch({ regions }: { regions: RegionLookup }):
   return {
     async searchPlaces(query, center) {
       const databases = getDatabases(center);
-      const words = splitQuery(query).slice(0, MAX_QUERY_WORD_COUNT);
-      if (words.length === 0) return [];
       const origin = createSearchOrigin(center);
-      const rows = databases.flatMap((database) => selectMatchingRows(database, words, origin));
-      const bestPlaces = removeDuplicates(removeWeakMatches(sortByCost(rows)).map(toPlace));
-      return sortByDistance(bestPlaces.slice(0, MAX_TEXT_RESULT_COUNT), center);
+      for (const words of listQueryVariants(query)) {
+        const rows = databases.flatMap((database) => selectMatchingRows(database, words, origin));
+        if (rows.length === 0) continue;
+        const bestRows = removeSupersededStreets(removeWeakMatches(sortByCost(rows)));
+        const places = removeDuplicates(bestRows.map(toPlace));
+        return sortByDistance(places.slice(0, MAX_TEXT_RESULT_COUNT), center);
+      }
+      return [];
     },
 
     async findNearbyPlaces(category, center, radiusM) {

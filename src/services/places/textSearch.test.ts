@@ -47,6 +47,13 @@ describe('matching', () => {
     ['Arabic without vowel marks', 'مطعم', 'مَطْعَم'],
     ['the middle of a Japanese name', 'タワー', '東京タワー'],
     ['a number that is no address', '7 eleven', '7-Eleven'],
+    ['a road number typed without its space', 'i95', 'I 95'],
+    ['initials with an ampersand as one word', 'g&l', 'G & L'],
+    [
+      'a name among words that only phrase the request',
+      'the golden lion near me',
+      'Golden Lion Hotel',
+    ],
   ];
   let search: PlaceSearch;
 
@@ -84,6 +91,18 @@ describe('matching', () => {
 
     expect(await findNames(fuelSearch, 'petrol')).toEqual(['Esso']);
     expect(await findNames(fuelSearch, 'p')).toEqual([]);
+  });
+});
+
+describe('words for a type of place', () => {
+  it.each([
+    { query: 'train station', tags: { railway: 'station' } },
+    { query: 'campsite', tags: { tourism: 'camp_site' } },
+    { query: 'chemist', tags: { amenity: 'pharmacy' } },
+  ])('"$query" finds $tags', async ({ query, tags }) => {
+    const search = await createSearch(createNode([0, 50], { ...tags, name: 'Ashby' }));
+
+    expect(await findNames(search, query)).toEqual(['Ashby']);
   });
 });
 
@@ -132,6 +151,27 @@ describe('addresses', () => {
     ['only the street without a number', 'mill road', ['Mill Road']],
   ])('finds %s', async (_description, query, expectedNames) => {
     expect(await findNames(search, query)).toEqual(expectedNames);
+  });
+
+  it('does not take a road number for a house number on another road', async () => {
+    const roadSearch = await createSearch(
+      createStreet('CG-1', [0, 100]),
+      createStreet('CG-2', [0, 3000]),
+    );
+
+    expect(await findNames(roadSearch, 'CG-2')).toEqual(['CG-2']);
+  });
+
+  it('omits the part of a street that lies in the locality next to the mapped house', async () => {
+    const splitSearch = await createSearch(
+      createNode([0, 0], { place: 'village', name: 'Ashby' }),
+      createNode([0, 1300], { place: 'village', name: 'Brill' }),
+      createStreet('Long Lane', [0, 100]),
+      createStreet('Long Lane', [0, 1200]),
+      createNode([0, 1220], { 'addr:housenumber': '13', 'addr:street': 'Long Lane' }),
+    );
+
+    expect(await findNames(splitSearch, 'long lane 13')).toEqual(['13 Long Lane']);
   });
 
   it('positions an address at its house', async () => {
