@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import type { AppDatabase } from '../../types/database';
 import statementsByVersion from './migrations/statements.json';
 
-export const DATABASE_VERSION = statementsByVersion.length;
+const DATABASE_VERSION = statementsByVersion.length;
 
 export class NewerDatabaseError extends Error {
   constructor(storedVersion: number) {

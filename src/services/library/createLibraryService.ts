@@ -10,7 +10,6 @@ import { simplifySegments } from '../../utils/simplifyLine';
 import type { ClipStorage } from '../storage/ClipStorage';
 import { buildGpx } from './buildGpx';
 import {
-  findClip,
   findTripItem,
   listClipTelemetry,
   listTripGaps,
@@ -48,7 +47,7 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
   }
 
   function getSavedClip(clipId: string): Clip {
-    const clip = findClip(database, clipId);
+    const clip = clipStorage.clips.getClip(clipId);
     if (clip?.state === 'saved') return clip;
     throw new Error(`Clip ${clipId} must be saved, but is ${clip?.state ?? 'deleted'}`);
   }
@@ -66,7 +65,7 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
         .map((points) => points.map(({ lat, lon }) => ({ lat, lon })));
       return simplifySegments(lines, MAX_TRACE_POINT_COUNT);
     },
-    getClip: (clipId) => findClip(database, clipId),
+    getClip: (clipId) => clipStorage.clips.getClip(clipId),
     listTelemetry: (clipId) => listClipTelemetry(database, clipId),
     getVideoUri: (clip) => resolveExistingFile(clip.fileUri),
     getThumbnailUri: (clip) => resolveExistingFile(clip.thumbnailUri),
@@ -93,8 +92,9 @@ export function createLibraryService(dependencies: Dependencies): LibraryService
     async saveClipToPhotos(clipId) {
       const { fileUri } = getSavedClip(clipId);
       return clipStorage.retainFileDuring(clipId, async () => {
-        if ((await permissions.requestPermission('photos')) !== 'granted')
+        if ((await permissions.requestPermission('photos')) !== 'granted') {
           return 'permissionDenied';
+        }
         await fileExporter.saveVideoToPhotos(fileUri);
         return 'saved';
       });

@@ -11,11 +11,6 @@ const { sequence: _sampleSequence, ...sampleColumns } = getTableColumns(telemetr
 
 const isListed = ne(clips.state, 'deleted');
 
-export function findClip(database: AppDatabase, clipId: string): Clip | null {
-  const condition = and(eq(clips.id, clipId), isListed);
-  return database.select(clipColumns).from(clips).where(condition).get() ?? null;
-}
-
 /** With all of its clips. Null when the trip has none. */
 export function findTripItem(database: AppDatabase, tripId: string): TripListItem | null {
   const trip = database.select().from(trips).where(eq(trips.id, tripId)).get();

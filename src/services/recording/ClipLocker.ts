@@ -63,9 +63,9 @@ export class ClipLocker {
     return this.markEvent('manualLock', () => true);
   }
 
-  /** Marks a detected event, locks it if there is room, and returns the matching notice. */
+  /** Marks a detected event, locks it if the storage limit allows, and returns the matching notice. */
   markIncident(kind: TripEvent['kind'], liveClip: LiveClip): RecordingNoticeKind {
-    return this.markEvent(kind, (rows) => this.hasRoomToLock(rows, liveClip));
+    return this.markEvent(kind, (rows) => this.canLockWindow(rows, liveClip));
   }
 
   private markEvent(
@@ -89,7 +89,7 @@ export class ClipLocker {
     }
   }
 
-  private hasRoomToLock(rows: ClipRow[], liveClip: LiveClip): boolean {
+  private canLockWindow(rows: ClipRow[], liveClip: LiveClip): boolean {
     const { store, transactions } = this.dependencies.clipStorage;
     const clipBytes = estimateClipBytes(liveClip);
     const earlierBytes = rows

@@ -8,12 +8,12 @@ import { TripRecorder } from './TripRecorder';
 
 /**
  * Routes events to the open trip and publishes its state. A handler only records what happened and
- * requests an `advance`, which runs on the command queue.
+ * requests `applyRules`, which runs on the command queue.
  */
 export class RecordingController {
   trip: TripRecorder | null = null;
   private lastCommand: Promise<unknown> = Promise.resolve();
-  private isAdvanceQueued = false;
+  private isRuleCheckQueued = false;
 
   constructor(private readonly context: RecordingContext) {
     const { clipStorage, device, location, overlay, recorder, settings } = context;
@@ -55,11 +55,11 @@ export class RecordingController {
     this.trip = new TripRecorder(this.context, () => this.handleChange());
     this.context.store.setState({ notice: null, lastStop: null });
     this.publishState();
-    return (await this.trip.start(label)) ? null : { reason: 'recorderFailed' };
+    return (await this.trip.startTrip(label)) ? null : { reason: 'recorderFailed' };
   }
 
   async stopTrip(): Promise<void> {
-    await this.runCommand(() => this.trip?.stop('user'));
+    await this.runCommand(() => this.trip?.stopTrip('user'));
   }
 
   lockRecentFootage(): void {
@@ -117,11 +117,11 @@ export class RecordingController {
 
   private handleChange(): void {
     this.publishState();
-    if (!this.trip || this.isAdvanceQueued) return;
-    this.isAdvanceQueued = true;
+    if (!this.trip || this.isRuleCheckQueued) return;
+    this.isRuleCheckQueued = true;
     void this.runCommand(() => {
-      this.isAdvanceQueued = false;
-      return this.trip?.advance();
+      this.isRuleCheckQueued = false;
+      return this.trip?.applyRules();
     });
   }
 

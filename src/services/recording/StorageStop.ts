@@ -11,23 +11,24 @@ interface Dependencies {
 /** Warns when locked clips leave no room for the live clip, and keeps what is recorded from then. */
 export class StorageStop {
   isPending = false;
-  private readonly keptClips = new Map<string, Unsubscribe>();
+  private readonly retainedClips = new Map<string, Unsubscribe>();
 
   constructor(private readonly dependencies: Dependencies) {}
 
   checkClip(clip: LiveClip): void {
     const { alerts, clipStorage } = this.dependencies;
-    if (!clipStorage.isFull(estimateClipBytes(clip))) return this.reset();
-    if (!this.keptClips.has(clip.id)) this.keptClips.set(clip.id, clipStorage.retainClip(clip.id));
+    if (!clipStorage.isFull(estimateClipBytes(clip))) return this.cancelStop();
+    if (!this.retainedClips.has(clip.id))
+      this.retainedClips.set(clip.id, clipStorage.retainClip(clip.id));
     if (this.isPending) return;
     this.isPending = true;
     alerts.announceStorageStop();
   }
 
-  /** After a stop, the kept clips stay until the next trip calls this. */
-  reset(): void {
+  /** After a stop, the clips stay retained until the next trip calls this. */
+  cancelStop(): void {
     this.isPending = false;
-    for (const releaseClip of this.keptClips.values()) releaseClip();
-    this.keptClips.clear();
+    for (const releaseClip of this.retainedClips.values()) releaseClip();
+    this.retainedClips.clear();
   }
 }

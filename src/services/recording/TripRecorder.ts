@@ -21,7 +21,7 @@ export class TripRecorder {
   private hasEnded = false;
   private hasWarnedOfBattery = false;
 
-  /** `onChange` is called when the status changes or `advance` has work to do. */
+  /** `onChange` is called when the status changes or `applyRules` has work to do. */
   constructor(
     private readonly context: RecordingContext,
     private readonly onChange: () => void,
@@ -42,23 +42,23 @@ export class TripRecorder {
   }
 
   /** Resolves false, with the trip ended, when its first clip does not start. */
-  async start(label: TripLabel | undefined): Promise<boolean> {
+  async startTrip(label: TripLabel | undefined): Promise<boolean> {
     const { clipStorage, clock, reportError, storageStop } = this.context;
     const startedAt = new Date(clock.getWallTimeMs()).toISOString();
     try {
       clipStorage.trips.insertTrip({ id: this.id, startedAt, state: 'recording', ...label });
-      storageStop.reset();
+      storageStop.cancelStop();
       await this.openClip();
       return true;
     } catch (error) {
       reportError(error);
-      await this.stop('interrupted');
+      await this.stopTrip('interrupted');
       return false;
     }
   }
 
   /** Applies the recording rules to the current conditions. */
-  async advance(): Promise<void> {
+  async applyRules(): Promise<void> {
     const { clipStorage, clock, conditions, device, locker, storageStop, writer } = this.context;
     const { clip } = this;
     if (!clip) return;
@@ -77,7 +77,7 @@ export class TripRecorder {
       wallClockOffsetMs: clock.getWallTimeMs() - clock.getMonotonicMs(),
       utcOffsetMin: clock.getUtcOffsetMin(),
     });
-    if (action.type === 'stop') return this.stop(action.reason);
+    if (action.type === 'stop') return this.stopTrip(action.reason);
     if (action.type === 'setFrameRate') return writer.setFrameRate(clip, action.fps);
     if (action.type === 'startNextClip') await this.startNextClip();
     else await this.checkBattery(clip);
@@ -98,7 +98,7 @@ export class TripRecorder {
     }
   }
 
-  async stop(reason: StopReason): Promise<void> {
+  async stopTrip(reason: StopReason): Promise<void> {
     const { alerts, clipStorage, clock, writer } = this.context;
     const endMs = clock.getMonotonicMs();
     const isInterrupted = this.interruptions.current !== null && reason !== 'deviceFull';
@@ -118,7 +118,7 @@ export class TripRecorder {
   private async handleInterruption(interruption: Interruption): Promise<void> {
     const { clipStorage, recorder, writer } = this.context;
     if (interruption.reason === 'lowDiskSpace' || clipStorage.isDeviceFull()) {
-      return this.stop('deviceFull');
+      return this.stopTrip('deviceFull');
     }
     if (writer.liveClip) {
       this.log.logInterruption();
@@ -128,7 +128,7 @@ export class TripRecorder {
     if (interruption !== this.interruptions.current || !interruption.isRetryDue) return;
     interruption.isRetryDue = false;
     if (!recorder.canStartRecording() || !(await this.startNextClip())) {
-      // A failed start leaves a live row, which the next `advance` closes before its retry.
+      // A failed start leaves a live row, which the next `applyRules` closes before its retry.
       if (!writer.liveClip) this.interruptions.scheduleRetry();
       return;
     }

@@ -33,7 +33,7 @@ export interface MotionState {
   recentSamples: Acceleration[];
 }
 
-function mixVectors(from: Acceleration, to: Acceleration, ratio: number): Acceleration {
+function interpolateVectors(from: Acceleration, to: Acceleration, ratio: number): Acceleration {
   return {
     x: from.x + (to.x - from.x) * ratio,
     y: from.y + (to.y - from.y) * ratio,
@@ -44,7 +44,7 @@ function mixVectors(from: Acceleration, to: Acceleration, ratio: number): Accele
 export function updateMotionState(state: MotionState | null, sample: Acceleration): MotionState {
   if (!state) return { gravity: sample, recentSamples: [] };
   return {
-    gravity: mixVectors(state.gravity, sample, GRAVITY_SMOOTHING),
+    gravity: interpolateVectors(state.gravity, sample, GRAVITY_SMOOTHING),
     recentSamples: [...state.recentSamples, sample].slice(-IMPACT_SAMPLE_COUNT),
   };
 }
@@ -53,7 +53,7 @@ export function updateMotionState(state: MotionState | null, sample: Acceleratio
 export function detectImpact({ gravity, recentSamples }: MotionState, vehicle: Vehicle): boolean {
   if (recentSamples.length < IMPACT_SAMPLE_COUNT) return false;
   const mean = recentSamples.reduce((sum, sample, index) =>
-    mixVectors(sum, sample, 1 / (index + 1)),
+    interpolateVectors(sum, sample, 1 / (index + 1)),
   );
   const [x, y, z] = [mean.x - gravity.x, mean.y - gravity.y, mean.z - gravity.z];
   const gravityG = Math.hypot(gravity.x, gravity.y, gravity.z);

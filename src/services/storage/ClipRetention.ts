@@ -2,7 +2,7 @@ import type { Clock } from '../../types/device';
 import type { Unsubscribe } from '../../types/store';
 
 /** `clip` prevents pruning. `file` also defers the unlink after a manual delete. */
-export type RetentionScope = 'clip' | 'file';
+type RetentionScope = 'clip' | 'file';
 
 interface Retainer {
   clipId: string;

@@ -5,7 +5,7 @@ import { attemptOperation } from '../../utils/attemptOperation';
 import { Emitter } from '../../utils/emitter';
 
 /** Sizes of the saved clips. */
-export interface ClipTotals {
+interface ClipTotals {
   savedBytes: number;
   lockedBytes: number;
 }

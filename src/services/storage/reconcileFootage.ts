@@ -92,8 +92,8 @@ export function reconcileFootage(dependencies: Dependencies): void {
 
   const rows = clipStorage.clips.listClipFiles();
   const videoPaths = new Set(listFilePaths(dependencies, CLIPS_DIRECTORY).filter(isVideoFile));
-  const suspectRows = rows.filter((row) => !row.isFinalized || !videoPaths.has(row.fileUri));
-  for (const row of suspectRows) reconcileRow(dependencies, row.id, videoPaths);
+  const unverifiedRows = rows.filter((row) => !row.isFinalized || !videoPaths.has(row.fileUri));
+  for (const row of unverifiedRows) reconcileRow(dependencies, row.id, videoPaths);
   endOpenTrips(dependencies);
 
   const knownPaths = new Set(rows.flatMap((row) => [row.fileUri, getThumbnailPath(row.id)]));

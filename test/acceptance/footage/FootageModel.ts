@@ -14,10 +14,12 @@ function sumSizes(clips: ClipRow[]) {
 /** The storage rules, stated apart from the services. It audits every commit as it happens. */
 export class FootageModel {
   prunedCount = 0;
+  isClipStarting = false;
   readonly sharedIds: string[] = [];
   private app!: FootageApp;
   private clips: ClipRow[] = [];
   private killedClipId: string | undefined;
+  private replacedClipId: string | undefined;
   private lockWindowEndMs = -Infinity;
   private readonly lockedIds = new Set<string>();
   private readonly userDeletedIds = new Set<string>();
@@ -35,7 +37,9 @@ export class FootageModel {
     this.sharedIds.length = 0;
     this.keptIds.clear();
     this.endTimesMs.clear();
+    this.isClipStarting = false;
 
+    this.observeClipStarts();
     app.library.store.subscribe(() => this.auditCommit());
     app.recording.store.subscribe(({ status, isStorageStopPending, liveClipId }) => {
       if (status === 'starting') this.keptIds.clear();
@@ -79,6 +83,20 @@ export class FootageModel {
     return this.app.settings.store.getState().storageLimitGB * BYTES_PER_GB;
   }
 
+  /** The clip that a start replaces ends when that start has settled. */
+  private observeClipStarts() {
+    const { recorder } = this.app;
+    const startClip = recorder.startClip.bind(recorder);
+    recorder.startClip = (options) => {
+      const { replacedClipId } = this;
+      this.isClipStarting = true;
+      return startClip(options).finally(() => {
+        this.isClipStarting = false;
+        if (replacedClipId) this.endTimesMs.set(replacedClipId, this.nowMs);
+      });
+    };
+  }
+
   private readClips() {
     return this.app
       .listClipRows()
@@ -110,10 +128,12 @@ export class FootageModel {
   /** A failure is stored, since the services would catch and report a thrown one. */
   private auditCommit() {
     const previousClips = this.clips;
+    const previousLiveClip = previousClips.find((clip) => clip.state === 'recording');
     this.clips = this.readClips();
     for (const clip of this.clips) {
       const previousState = previousClips.find(({ id }) => id === clip.id)?.state;
       if (!previousState && this.nowMs < this.lockWindowEndMs) this.lockedIds.add(clip.id);
+      if (!previousState) this.replacedClipId = previousLiveClip?.id;
       if (previousState === 'recording' && clip.state === 'saved') {
         this.endTimesMs.set(clip.id, this.nowMs);
       }

@@ -10,7 +10,7 @@ import { FootageModel } from './FootageModel';
 const SEQUENCE_COUNT = Number(process.env.FOOTAGE_SEQUENCE_COUNT ?? 25);
 const SEED = Number(process.env.FOOTAGE_SEED ?? 20270110);
 
-interface World {
+interface SequenceState {
   app: FootageApp;
   model: FootageModel;
   finishShares: (() => void)[];
@@ -20,15 +20,24 @@ function pickItem<Item>(items: readonly Item[], choice: number): Item | undefine
   return items[choice % items.length];
 }
 
-function setClipLocked({ app, model }: World, choice: number, isLocked: boolean) {
+function setClipLocked({ app, model }: SequenceState, choice: number, isLocked: boolean) {
   const clipId = pickItem(app.listClipIds(), choice);
   if (!clipId) return;
   model.expectLockState(clipId, isLocked);
   void app.library.setClipsLocked([clipId], isLocked);
 }
 
+/** Also waits for the second in which the replaced file closes. */
+async function waitForClipStart({ app, model }: SequenceState) {
+  if (app.recorder.startDelayMs === 0) return;
+  for (let wasStarting = true; wasStarting || model.isClipStarting;) {
+    wasStarting = model.isClipStarting;
+    await app.advanceSeconds(1);
+  }
+}
+
 /** No command waits for the services, so that the commands of one step overlap. */
-const COMMANDS: Record<string, (world: World, choice: number) => unknown> = {
+const COMMANDS: Record<string, (sequence: SequenceState, choice: number) => unknown> = {
   start: ({ app }, choice) =>
     void app.recording.startRecording({ allowsSingleClip: choice % 2 === 0 }),
   stop: ({ app }) => void app.recording.stopRecording(),
@@ -36,8 +45,8 @@ const COMMANDS: Record<string, (world: World, choice: number) => unknown> = {
     model.expectLockWindow();
     void app.recording.lockRecentFootage();
   },
-  lockInLibrary: (world, choice) => setClipLocked(world, choice, true),
-  unlock: (world, choice) => setClipLocked(world, choice, false),
+  lockInLibrary: (sequence, choice) => setClipLocked(sequence, choice, true),
+  unlock: (sequence, choice) => setClipLocked(sequence, choice, false),
   delete({ app, model }, choice) {
     const clipId = pickItem(app.listClipIds(), choice);
     if (!clipId) return;
@@ -73,15 +82,15 @@ const COMMANDS: Record<string, (world: World, choice: number) => unknown> = {
   toggleUnlinkFailure({ app: { phone } }) {
     phone.files.shouldFailDeletes = !phone.files.shouldFailDeletes;
   },
-  async killAndRelaunch(world) {
-    const { finishDelayMs, sizeFactor } = world.app.recorder;
-    world.app.process.kill();
+  async killAndRelaunch(sequence) {
+    const { finishDelayMs, sizeFactor, startDelayMs } = sequence.app.recorder;
+    sequence.app.process.kill();
     await flushPromises();
-    world.finishShares.length = 0;
-    world.app = new FootageApp(world.app.phone);
-    Object.assign(world.app.recorder, { finishDelayMs, sizeFactor });
-    world.model.observeApp(world.app);
-    await world.app.launch();
+    sequence.finishShares.length = 0;
+    sequence.app = new FootageApp(sequence.app.phone);
+    Object.assign(sequence.app.recorder, { finishDelayMs, sizeFactor, startDelayMs });
+    sequence.model.observeApp(sequence.app);
+    await sequence.app.launch();
   },
 };
 
@@ -106,6 +115,8 @@ const seededClip = fc.record({
 const scenario = fc.record({
   seededClips: fc.array(seededClip, { minLength: 7, maxLength: 11 }),
   finishDelayMs: fc.constantFrom(0, 300),
+  // 7 s is long enough to count as a stall.
+  startDelayMs: fc.constantFrom(0, 0, 1000, 7000),
   sizeFactor: fc.constantFrom(0.8, 1, 1.5),
   steps: fc.array(step, { minLength: 5, maxLength: 25, size: 'max' }),
 });
@@ -122,21 +133,22 @@ it(
           { startedAt: '2027-01-01T08:00:00Z', clips: seededClips, getFix: null },
         ]);
         Object.assign(app.recorder, recorderTraits);
-        const world: World = { app, model: new FootageModel(), finishShares: [] };
-        world.model.observeApp(app);
+        const sequence: SequenceState = { app, model: new FootageModel(), finishShares: [] };
+        sequence.model.observeApp(app);
         void app.recording.startRecording({ allowsSingleClip: true });
 
         for (const { commands, durationS } of steps) {
           for (const [name, choice, microtaskCount] of commands) {
-            await COMMANDS[name](world, choice);
+            await COMMANDS[name](sequence, choice);
             for (let index = 0; index < microtaskCount; index += 1) await Promise.resolve();
           }
-          await world.app.advanceSeconds(durationS);
-          world.model.checkInvariants();
-          if (world.app.state.lastStop?.reason === 'storageFull') totals.storageStopCount += 1;
+          await sequence.app.advanceSeconds(durationS);
+          await waitForClipStart(sequence);
+          sequence.model.checkInvariants();
+          if (sequence.app.state.lastStop?.reason === 'storageFull') totals.storageStopCount += 1;
         }
         totals.stepCount += steps.length;
-        totals.prunedCount += world.model.prunedCount;
+        totals.prunedCount += sequence.model.prunedCount;
         app.phone.sqlite.close();
       },
     );
