@@ -38,5 +38,7 @@ module.exports = {
     createProject('iOS', iosPreset, ['<rootDir>/{src,test}/**/*.test.tsx']),
     createProject('Android', androidPreset, ['<rootDir>/test/phone/**/*.test.tsx']),
   ],
-  testTimeout: 60_000,
+  maxWorkers: '100%',
+  // With an empty cache, the first test of a file also waits for Babel to transform the screens.
+  testTimeout: 180_000,
 };

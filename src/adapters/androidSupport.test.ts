@@ -23,7 +23,7 @@ vi.mock('expo-file-system', () => ({
 }));
 vi.mock('expo-sensors', () => ({}));
 vi.mock('expo-speech', () => ({}));
-vi.mock('react-native', () => ({}));
+vi.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 
 const CONTENT_URI = 'content://media/external/downloads/1042';
 
