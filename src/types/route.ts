@@ -2,6 +2,7 @@ import type { Bounds, LatLon } from './geo';
 import type { ReadableStore } from './store';
 
 export const MAX_ROUTE_NAME_LENGTH = 200;
+export const MAX_DISPLAY_POINT_COUNT = 5000;
 
 export interface RoutePoint extends LatLon {
   ele: number | null;

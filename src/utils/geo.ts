@@ -51,3 +51,7 @@ export function getBounds(points: LatLon[]): Bounds {
 export function getCenterOfBounds({ south, west, north, east }: Bounds): LatLon {
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }
+
+export function reverseSegments<Point>(segments: Point[][]): Point[][] {
+  return segments.map((segment) => [...segment].reverse()).reverse();
+}

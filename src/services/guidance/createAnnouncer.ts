@@ -15,13 +15,13 @@ interface Dependencies {
 }
 
 /** What there is to say about the drive, apart from its maneuvers. */
-type Situation = 'starting' | 'following' | 'away' | 'wrongWay' | 'gpsLost' | 'arrived';
+type Situation = 'starting' | 'following' | 'offRoute' | 'wrongWay' | 'gpsLost' | 'arrived';
 
 export type Announce = (state: GuidanceState, outageS: number) => void;
 
 function getSituation({ follower }: GuidanceSession, state: GuidanceState): Situation {
   if (state.status === 'arrived') return 'arrived';
-  if (state.status === 'offRoute' || state.status === 'rerouting') return 'away';
+  if (state.status === 'offRoute' || state.status === 'rerouting') return 'offRoute';
   if (!follower?.progress.match) return 'starting';
   if (follower.progress.isWrongWay) return 'wrongWay';
   return state.isGpsLost && follower.progress.motion.speedMps > 0 ? 'gpsLost' : 'following';
@@ -31,7 +31,7 @@ function describeChange(isTrack: boolean, previous: Situation, current: Situatio
   switch (current) {
     case 'arrived':
       return isTrack ? speech.arrivedAtRouteEnd : speech.arrivedAtDestination;
-    case 'away':
+    case 'offRoute':
       if (previous === 'starting') return isTrack ? speech.headToRoute : null;
       return isTrack ? speech.offRoute : speech.rerouting;
     case 'wrongWay':
@@ -39,7 +39,7 @@ function describeChange(isTrack: boolean, previous: Situation, current: Situatio
     case 'gpsLost':
       return speech.gpsLost;
     case 'following':
-      return isTrack && previous === 'away' ? speech.onRoute : null;
+      return isTrack && previous === 'offRoute' ? speech.onRoute : null;
     case 'starting':
       return null;
   }

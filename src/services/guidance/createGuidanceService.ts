@@ -77,9 +77,9 @@ export function createGuidanceService(dependencies: Dependencies): GuidanceServi
     const match = session.follower?.progress.match;
     if (match?.isReversed) return reverseTrack(session);
 
-    const silenceMs = session.fix ? clock.getMonotonicMs() - lastFixAtMs : 0;
-    const isGpsLost = silenceMs >= OUTAGE_DURATION_MS;
-    const outageS = isGpsLost ? silenceMs / 1000 : 0;
+    const fixAgeMs = session.fix ? clock.getMonotonicMs() - lastFixAtMs : 0;
+    const isGpsLost = fixAgeMs >= OUTAGE_DURATION_MS;
+    const outageS = isGpsLost ? fixAgeMs / 1000 : 0;
     const view = viewSession(session, outageS, store.getState().lines);
     cancelEstimate();
     if (view.status === 'arrived') {
@@ -87,7 +87,7 @@ export function createGuidanceService(dependencies: Dependencies): GuidanceServi
       storage.clearGuidance();
     } else {
       storage.saveGuidance(session);
-      const delayMs = isGpsLost ? ESTIMATE_INTERVAL_MS : OUTAGE_DURATION_MS - silenceMs;
+      const delayMs = isGpsLost ? ESTIMATE_INTERVAL_MS : OUTAGE_DURATION_MS - fixAgeMs;
       if (session.fix) cancelEstimate = clock.startTimer(publishState, delayMs);
     }
     const state = { ...store.getState(), ...view, isGpsLost };

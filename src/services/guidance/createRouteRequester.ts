@@ -1,7 +1,7 @@
 import type { Adapters } from '../../types/adapters';
 import type { Directions, DirectionsRoute, Waypoint } from '../../types/directions';
 import { ProviderError } from '../../types/providerError';
-import { RATE_LIMIT_BACKOFF_MS, runProviderRequest } from '../../utils/providerRequest';
+import { ProviderRequester } from '../../utils/providerRequest';
 
 interface Dependencies extends Pick<Adapters, 'clock' | 'reportError'> {
   directions: Directions;
@@ -22,19 +22,17 @@ export function createRouteRequester({
   directions,
   reportError,
 }: Dependencies): RequestRoute {
-  let backoffEndMs = -Infinity;
+  const requester = new ProviderRequester(clock);
 
   return async (waypoints, avoidsTolls = false) => {
-    if (clock.getMonotonicMs() < backoffEndMs) return { route: null, isRetryable: true };
     try {
-      const routes = await runProviderRequest(clock, () =>
+      const routes = await requester.runRequest(() =>
         directions.getRoutes(waypoints, { maxRouteCount: 1, avoidsTolls }),
       );
       return { route: routes[0] ?? null, isRetryable: false };
     } catch (error) {
       const code = error instanceof ProviderError ? error.code : null;
       if (code === null) reportError(error);
-      if (code === 'rateLimited') backoffEndMs = clock.getMonotonicMs() + RATE_LIMIT_BACKOFF_MS;
       return { route: null, isRetryable: code !== 'outsideRegions' };
     }
   };

@@ -67,17 +67,17 @@ function getPosition(follower: RouteFollower, fix: LocationFix, outageS: number)
   return { lat: fix.lat, lon: fix.lon, headingDeg: progress.motion.headingDeg };
 }
 
-/** The way to the route at `pathM`, plus the rest of the route from there. */
+/** The leg to the route at `pathM`, plus the rest of the route from there. */
 function addRemainder(
   { averageSpeedMps }: GuidanceSession,
   follower: RouteFollower,
   pathM: number,
-  way: Pick<PlanOutlook, 'remainingDistanceM' | 'remainingDurationS'>,
+  leg: Pick<PlanOutlook, 'remainingDistanceM' | 'remainingDurationS'>,
 ): SessionView {
   const rest = getOutlook(follower.plan, pathM, averageSpeedMps);
   return {
-    remainingDistanceM: way.remainingDistanceM + rest.remainingDistanceM,
-    remainingDurationS: way.remainingDurationS + rest.remainingDurationS,
+    remainingDistanceM: leg.remainingDistanceM + rest.remainingDistanceM,
+    remainingDurationS: leg.remainingDurationS + rest.remainingDurationS,
   };
 }
 

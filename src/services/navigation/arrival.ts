@@ -14,7 +14,7 @@ function getArrivalRadiusM(speedMps: number): number {
 }
 
 /** Whether the line stays within `radiusM` of its end from `pathM` on. */
-function isRestWithin(line: RouteLine, pathM: number, radiusM: number): boolean {
+function isRemainderWithin(line: RouteLine, pathM: number, radiusM: number): boolean {
   const end = line.vertices[line.vertices.length - 1];
   const edgeIndex = getEdgeIndex(line, pathM);
   for (let index = line.vertices.length - 2; index > edgeIndex; index -= 1) {
@@ -36,11 +36,11 @@ export function hasArrived(
     // Reaching the end by another road counts if that road can have replaced the rest of the route.
     return remainingM <= 2 * match.unmatchedM && (!isRoundTrip(line) || remainingM < match.pathM);
   }
-  // A recording often ends by winding about the spot where its rider stopped.
+  // A recording often ends with position noise around the point where its rider stopped.
   const remainingRouteM = line.routeLengthM - getRouteDistanceM(line, match.pathM);
   if (remainingRouteM > MIN_JITTER_RATIO * remainingM) {
-    return isRestWithin(line, match.pathM, JITTER_RADIUS_M);
+    return isRemainderWithin(line, match.pathM, JITTER_RADIUS_M);
   }
-  const isRestNegligible = motion.isStanding || remainingM <= PARKING_RADIUS_M;
-  return isRestNegligible && isRestWithin(line, match.pathM, PARKING_RADIUS_M);
+  const isRemainderNegligible = motion.isStanding || remainingM <= PARKING_RADIUS_M;
+  return isRemainderNegligible && isRemainderWithin(line, match.pathM, PARKING_RADIUS_M);
 }

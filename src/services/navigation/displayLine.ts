@@ -1,9 +1,8 @@
 import type { LatLon } from '../../types/geo';
+import { MAX_DISPLAY_POINT_COUNT } from '../../types/route';
 import { getDistanceM } from '../../utils/geo';
 import { simplifySegmentsInSteps } from '../../utils/simplifyLine';
-import { getPointPathM, interpolate, type RouteLine } from './routeLine';
-
-const MAX_DISPLAY_POINT_COUNT = 5000;
+import { getPointPathM, interpolateTable, type RouteLine } from './routeLine';
 
 export interface DisplayLine {
   segments: LatLon[][];
@@ -30,5 +29,5 @@ export function* buildDisplayLineInSteps(line: RouteLine): Generator<void, Displ
 /** The share of the drawn length that lies before `pathM`. */
 export function getDrawnFraction({ lengths }: DisplayLine, pathM: number): number {
   const totalM = lengths[lengths.length - 1].drawnM;
-  return totalM > 0 ? interpolate(lengths, 'pathM', 'drawnM', pathM) / totalM : 0;
+  return totalM > 0 ? interpolateTable(lengths, 'pathM', 'drawnM', pathM) / totalM : 0;
 }

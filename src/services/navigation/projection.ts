@@ -35,13 +35,17 @@ function toCoordinates({ lat, lon }: LatLon): [number, number] {
 }
 
 /** The edges of each chunk, in route order, projected from `position`. */
-function projectOntoChunks(line: RouteLine, position: LatLon, chunks: number[]): EdgeProjection[] {
+function projectOntoChunks(
+  line: RouteLine,
+  position: LatLon,
+  chunkIndexes: number[],
+): EdgeProjection[] {
   const ruler = new CheapRuler(position.lat, 'meters');
   const coordinates = toCoordinates(position);
   const projections: EdgeProjection[] = [];
-  for (const chunk of chunks.sort((first, second) => first - second)) {
-    const endIndex = Math.min((chunk + 1) * CHUNK_EDGE_COUNT, line.vertices.length - 1);
-    for (let edgeIndex = chunk * CHUNK_EDGE_COUNT; edgeIndex < endIndex; edgeIndex += 1) {
+  for (const chunkIndex of chunkIndexes.sort((first, second) => first - second)) {
+    const endIndex = Math.min((chunkIndex + 1) * CHUNK_EDGE_COUNT, line.vertices.length - 1);
+    for (let edgeIndex = chunkIndex * CHUNK_EDGE_COUNT; edgeIndex < endIndex; edgeIndex += 1) {
       const from = line.vertices[edgeIndex];
       const to = line.vertices[edgeIndex + 1];
       const edge = [toCoordinates(from), toCoordinates(to)];
@@ -83,7 +87,7 @@ export function findProjections(line: RouteLine, position: LatLon, radiusM: numb
     [unwrapLon(position.lon, line.vertices[0].lon), position.lat],
     searchRadiusM,
   );
-  return projectOntoChunks(line, position, line.chunkIndex.search(...box))
+  return projectOntoChunks(line, position, line.spatialIndex.search(...box))
     .filter(isLocalMinimum)
     .filter(({ offsetM, edgeIndex }) => {
       if (Math.abs(offsetM - radiusM) > VERTEX_SPACING_M) return offsetM < radiusM;
@@ -98,17 +102,17 @@ export function findNearestPathAheadM(
   fromPathM: number,
 ): number {
   const currentEdgeIndex = getEdgeIndex(line, fromPathM);
-  const currentChunk = Math.floor(currentEdgeIndex / CHUNK_EDGE_COUNT);
-  const laterChunks = line.chunkIndex.neighbors(
+  const currentChunkIndex = Math.floor(currentEdgeIndex / CHUNK_EDGE_COUNT);
+  const laterChunkIndexes = line.spatialIndex.neighbors(
     unwrapLon(position.lon, line.vertices[0].lon),
     position.lat,
     NEAREST_CHUNK_COUNT,
     Infinity,
-    (chunk) => chunk > currentChunk,
+    (chunkIndex) => chunkIndex > currentChunkIndex,
   );
   const ruler = new CheapRuler(position.lat, 'meters');
   let nearest = { pathM: fromPathM, costM: Infinity };
-  for (const edge of projectOntoChunks(line, position, [currentChunk, ...laterChunks])) {
+  for (const edge of projectOntoChunks(line, position, [currentChunkIndex, ...laterChunkIndexes])) {
     if (edge.edgeIndex < currentEdgeIndex) continue;
     const end = line.vertices[edge.edgeIndex + 1];
     const pathM = line.vertices[edge.edgeIndex].isGapStart

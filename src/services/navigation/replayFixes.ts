@@ -1,5 +1,6 @@
 import type { LatLon, LocationFix } from '../../types/geo';
-import { buildRouteLine, getRouteDistanceM, reverseSegments } from './routeLine';
+import { reverseSegments } from '../../utils/geo';
+import { buildRouteLine, getRouteDistanceM } from './routeLine';
 import { createRouteProgress, type RouteProgress, updateRouteProgress } from './routeProgress';
 
 export interface ReplayResult {

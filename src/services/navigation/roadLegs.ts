@@ -1,7 +1,7 @@
 import type { DirectionsRoute } from '../../types/directions';
 import { OFF_ROUTE_DISTANCE_M } from './deviation';
 import { findProjections } from './projection';
-import { getPointAt, getPointPathM, interpolate, type RouteLine } from './routeLine';
+import { getPointAt, getPointPathM, interpolateTable, type RouteLine } from './routeLine';
 import { planRoadRouteInSteps, type RoutePlan } from './routePlan';
 import type { TrackWaypoint } from './trackWaypoints';
 import type { PlannedManeuver } from './turnCues';
@@ -12,8 +12,8 @@ const SAMPLE_SPACING_M = 25;
  * that road while still within 50 m of the track, so this much of each is left out.
  */
 const UNTRUSTED_SAMPLE_COUNT = 6;
-/** How far the road and the track may get out of step between two samples. */
-const MAX_SLIP_M = 100;
+/** The largest difference between the advance on the road and on the track, per sample. */
+const MAX_PATH_ERROR_M = 100;
 /** Where two legs meet, a road maneuver and a cue from geometry this close are the same turn. */
 const DUPLICATE_DISTANCE_M = 30;
 
@@ -23,7 +23,7 @@ export interface RoadLeg extends Pick<RoutePlan, 'maneuvers' | 'speedLimits'> {
   toPathM: number;
 }
 
-/** One place, as its `pathM` on the road route and on the track. */
+/** One position, as its `pathM` on the road route and on the track. */
 interface Correspondence {
   roadM: number;
   trackM: number;
@@ -42,10 +42,10 @@ function* alignLeg(
   let expectedM = from.trackM;
   for (let sampleIndex = 0; sampleIndex <= sampleCount; sampleIndex += 1) {
     const roadM = from.roadM + sampleIndex * stepM;
-    const getSlipM = (pathM: number): number => Math.abs(pathM - expectedM);
+    const getPathErrorM = (pathM: number): number => Math.abs(pathM - expectedM);
     const [nearest] = findProjections(track, getPointAt(road, roadM), OFF_ROUTE_DISTANCE_M)
-      .filter(({ pathM }) => getSlipM(pathM) <= MAX_SLIP_M)
-      .sort((first, second) => getSlipM(first.pathM) - getSlipM(second.pathM));
+      .filter(({ pathM }) => getPathErrorM(pathM) <= MAX_PATH_ERROR_M)
+      .sort((first, second) => getPathErrorM(first.pathM) - getPathErrorM(second.pathM));
     if (!nearest) return null;
 
     const trackM = Math.max(nearest.pathM, rows[rows.length - 1]?.trackM ?? 0);
@@ -55,7 +55,7 @@ function* alignLeg(
     expectedM = trackM + stepM;
     yield;
   }
-  return Math.abs(rows[sampleCount].trackM - to.trackM) <= MAX_SLIP_M ? rows : null;
+  return Math.abs(rows[sampleCount].trackM - to.trackM) <= MAX_PATH_ERROR_M ? rows : null;
 }
 
 function createRoadLeg(roadPlan: RoutePlan, rows: Correspondence[]): RoadLeg {
@@ -65,7 +65,7 @@ function createRoadLeg(roadPlan: RoutePlan, rows: Correspondence[]): RoadLeg {
     pathM >= from.roadM && pathM < to.roadM;
   const moveToTrack = <Item extends { pathM: number }>(item: Item): Item => ({
     ...item,
-    pathM: interpolate(rows, 'roadM', 'trackM', item.pathM),
+    pathM: interpolateTable(rows, 'roadM', 'trackM', item.pathM),
   });
   const initialLimit = roadPlan.speedLimits.filter(({ pathM }) => pathM < from.roadM).slice(-1);
   return {

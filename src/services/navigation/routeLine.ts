@@ -1,8 +1,8 @@
 import Flatbush from 'flatbush';
 
 import type { LatLon } from '../../types/geo';
-import { runToCompletion } from '../../utils/runToCompletion';
 import { getBearingDeg, getBounds, getDistanceM, getTurnAngleDeg } from '../../utils/geo';
+import { runToCompletion } from '../../utils/runToCompletion';
 
 /** Points closer together than this describe the recording's jitter, not the shape of the road. */
 export const VERTEX_SPACING_M = 10;
@@ -36,7 +36,7 @@ export interface RouteLine {
   vertices: Vertex[];
   pathLengthM: number;
   routeLengthM: number;
-  chunkIndex: Flatbush;
+  spatialIndex: Flatbush;
 }
 
 export function clamp(value: number, min: number, max: number): number {
@@ -65,7 +65,7 @@ export function findLastIndexAtMost<Key extends string>(
 }
 
 /** Reads `outputKey` at `value` from a table of two rows or more that ascends in `inputKey`. */
-export function interpolate<Key extends string>(
+export function interpolateTable<Key extends string>(
   rows: Record<Key, number>[],
   inputKey: Key,
   outputKey: Key,
@@ -129,18 +129,18 @@ function* selectVertices(segments: LatLon[][], points: LatLon[]): Generator<void
 
 function* indexChunks(vertices: Vertex[]): Generator<void, Flatbush> {
   const edgeCount = vertices.length - 1;
-  const chunkIndex = new Flatbush(Math.ceil(edgeCount / CHUNK_EDGE_COUNT));
+  const spatialIndex = new Flatbush(Math.ceil(edgeCount / CHUNK_EDGE_COUNT));
   for (let edgeIndex = 0; edgeIndex < edgeCount; edgeIndex += CHUNK_EDGE_COUNT) {
     const { west, south, east, north } = getBounds(
       vertices
         .slice(edgeIndex, edgeIndex + CHUNK_EDGE_COUNT + 1)
         .map(({ lat, lon }) => ({ lat, lon: unwrapLon(lon, vertices[0].lon) })),
     );
-    chunkIndex.add(west, south, east, north);
+    spatialIndex.add(west, south, east, north);
     yield;
   }
-  chunkIndex.finish();
-  return chunkIndex;
+  spatialIndex.finish();
+  return spatialIndex;
 }
 
 /** A lone point is no stretch of road, so it is left out unless the route has nothing else. */
@@ -156,18 +156,14 @@ export function* buildRouteLineInSteps(allSegments: LatLon[][]): Generator<void,
   const segments = selectSegments(allSegments);
   const points = segments.flat();
   const vertices = yield* selectVertices(segments, points);
-  const chunkIndex = yield* indexChunks(vertices);
+  const spatialIndex = yield* indexChunks(vertices);
   const { pathM, routeM } = vertices[vertices.length - 1];
-  return { segments, points, vertices, pathLengthM: pathM, routeLengthM: routeM, chunkIndex };
+  return { segments, points, vertices, pathLengthM: pathM, routeLengthM: routeM, spatialIndex };
 }
 
 /** `segments` must hold at least one point. */
 export function buildRouteLine(segments: LatLon[][]): RouteLine {
   return runToCompletion(buildRouteLineInSteps(segments));
-}
-
-export function reverseSegments(segments: LatLon[][]): LatLon[][] {
-  return segments.map((segment) => [...segment].reverse()).reverse();
 }
 
 export function getEdgeIndex({ vertices }: RouteLine, pathM: number): number {
@@ -198,11 +194,11 @@ export function getBearingAt(line: RouteLine, pathM: number): number {
 }
 
 export function getRouteDistanceM(line: RouteLine, pathM: number): number {
-  return interpolate(line.vertices, 'pathM', 'routeM', pathM);
+  return interpolateTable(line.vertices, 'pathM', 'routeM', pathM);
 }
 
 export function getPointPathM(line: RouteLine, pointIndex: number): number {
-  return interpolate(line.vertices, 'pointIndex', 'pathM', pointIndex);
+  return interpolateTable(line.vertices, 'pointIndex', 'pathM', pointIndex);
 }
 
 export function isRoundTrip({ vertices, pathLengthM }: RouteLine): boolean {

@@ -7,7 +7,7 @@ import {
   findLastIndexAtMost,
   getPointPathM,
   getRouteDistanceM,
-  interpolate,
+  interpolateTable,
   type RouteLine,
 } from './routeLine';
 import { createManeuver, findTurnCuesInSteps, type PlannedManeuver } from './turnCues';
@@ -36,11 +36,15 @@ export interface PlanOutlook {
   speedLimitKmh: number | null;
 }
 
+function createArrival({ pathLengthM }: RouteLine): PlannedManeuver {
+  return { pathM: pathLengthM, maneuver: createManeuver('arrive', 'straight') };
+}
+
 export function* planTrackInSteps(segments: LatLon[][]): Generator<void, RoutePlan> {
   const line = yield* buildRouteLineInSteps(segments);
   const display = yield* buildDisplayLineInSteps(line);
   const maneuvers = yield* findTurnCuesInSteps(line);
-  maneuvers.push({ pathM: line.pathLengthM, maneuver: createManeuver('arrive', 'straight') });
+  maneuvers.push(createArrival(line));
   return { line, display, maneuvers, speedLimits: [], timetable: null };
 }
 
@@ -68,7 +72,7 @@ export function* planRoadRouteInSteps(route: RoadRoute): Generator<void, RoutePl
       pathM: getPointPathM(line, geometryIndex),
       maneuver: { type, modifier, name, exitNumber, drivingSide },
     }));
-  maneuvers.push({ pathM: line.pathLengthM, maneuver: createManeuver('arrive', 'straight') });
+  maneuvers.push(createArrival(line));
   const speedLimits = route.speedLimits.map(({ geometryIndex, speedLimitKmh }) => ({
     pathM: getPointPathM(line, geometryIndex),
     speedLimitKmh,
@@ -112,7 +116,7 @@ export function getOutlook(plan: RoutePlan, pathM: number, averageSpeedMps: numb
     remainingDistanceM: line.routeLengthM - getRouteDistanceM(line, pathM),
     remainingDurationS: timetable
       ? timetable[timetable.length - 1].elapsedS -
-        interpolate(timetable, 'pathM', 'elapsedS', pathM)
+        interpolateTable(timetable, 'pathM', 'elapsedS', pathM)
       : (line.pathLengthM - pathM) / averageSpeedMps,
     speedLimitKmh:
       speedLimits[findLastIndexAtMost(speedLimits, 'pathM', pathM)]?.speedLimitKmh ?? null,

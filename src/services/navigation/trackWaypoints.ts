@@ -25,7 +25,7 @@ interface Leg {
   priorityM: number;
 }
 
-/** The straightest of a few spots shortly after the corner at `cornerPathM`. */
+/** The straightest of a few positions shortly after the corner at `cornerPathM`. */
 function findStraightPathM(line: RouteLine, cornerPathM: number): number {
   const getChordM = (pathM: number): number =>
     getDistanceM(

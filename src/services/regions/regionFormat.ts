@@ -28,7 +28,7 @@ const metadataSchema = z.object({
 
 export type RegionMetadata = z.infer<typeof metadataSchema>;
 
-export class RegionFormatError extends Error {
+class RegionFormatError extends Error {
   constructor(
     readonly defect: RegionDefect,
     message: string,

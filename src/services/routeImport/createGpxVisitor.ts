@@ -6,7 +6,7 @@ import {
   parseElevation,
   parseNumber,
   type RouteDocument,
-  type RouteLine,
+  type DocumentLine,
   startLine,
 } from './routeDocument';
 import type { XmlVisitor } from './visitXml';
@@ -17,7 +17,7 @@ function parsePoint({ lat, lon }: XmlAttributes): RoutePoint {
 
 /** Fills `document` from the elements of a GPX 1.0 or 1.1 file. */
 export function createGpxVisitor(document: RouteDocument): XmlVisitor {
-  let line: RouteLine | null = null;
+  let line: DocumentLine | null = null;
   let point: RoutePoint | null = null;
 
   function openTopLevelElement(name: string, attributes: XmlAttributes): void {

@@ -4,7 +4,7 @@ import {
   parseElevation,
   parseNumber,
   type RouteDocument,
-  type RouteLine,
+  type DocumentLine,
   startLine,
 } from './routeDocument';
 import type { XmlVisitor } from './visitXml';
@@ -24,7 +24,7 @@ const CONTENT_ELEMENTS = [
 
 /** Fills `document` from the elements of a TCX file. Each `Track` is one segment. */
 export function createTcxVisitor(document: RouteDocument): XmlVisitor {
-  let line: RouteLine | null = null;
+  let line: DocumentLine | null = null;
   /** Set only inside a `Trackpoint`: laps and course points have positions too. */
   let point: RoutePoint | null = null;
 

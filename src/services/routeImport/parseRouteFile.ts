@@ -3,7 +3,7 @@ import { countPoints } from '../../utils/simplifyLine';
 import { normalizeRouteName } from '../routes/routeName';
 import { createGpxVisitor } from './createGpxVisitor';
 import { createTcxVisitor } from './createTcxVisitor';
-import type { RouteDocument, RouteLine } from './routeDocument';
+import type { RouteDocument, DocumentLine } from './routeDocument';
 import { RouteFileError } from './routeFileError';
 import { skipProlog } from './skipProlog';
 import { TextStream } from './TextStream';
@@ -24,11 +24,11 @@ export interface ParsedRoute extends Pick<Route, 'source' | 'geometryKind' | 'se
   skippedPointCount: number;
 }
 
-function getSegments(lines: RouteLine[]): Route['segments'] {
+function getSegments(lines: DocumentLine[]): Route['segments'] {
   return lines.flatMap((line) => line.segments).filter((segment) => segment.length > 0);
 }
 
-function selectName(document: RouteDocument, lines: RouteLine[]): string {
+function selectName(document: RouteDocument, lines: DocumentLine[]): string {
   const names = lines.map((line) => line.name);
   const candidates = names.length === 1 ? [names[0], document.name] : [document.name, names[0]];
   return candidates.map(normalizeRouteName).find((name) => name !== '') ?? '';

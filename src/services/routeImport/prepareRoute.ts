@@ -1,5 +1,5 @@
 import { strings } from '../../i18n';
-import type { RouteListItem } from '../../types/route';
+import { MAX_DISPLAY_POINT_COUNT, type RouteListItem } from '../../types/route';
 import { getBounds } from '../../utils/geo';
 import { countPoints, simplifySegmentsInSteps } from '../../utils/simplifyLine';
 import type { RouteContent } from '../routes/createRouteRepository';
@@ -8,7 +8,6 @@ import { encodeSegments } from '../routes/segmentCodec';
 import { measureRoute } from './measureRoute';
 import { parseRouteFile } from './parseRouteFile';
 
-const MAX_DISPLAY_POINT_COUNT = 5000;
 const OUTLINE_CORNER_COUNT = 150;
 const MAX_OUTLINE_POINT_COUNT = 1000;
 

@@ -4,7 +4,7 @@ const MIN_ELEVATION_M = -1000;
 const MAX_ELEVATION_M = 20_000;
 
 /** A GPX track or route, or a TCX course or activity. */
-export interface RouteLine {
+export interface DocumentLine {
   name: string;
   segments: RoutePoint[][];
   skippedPointCount: number;
@@ -13,8 +13,8 @@ export interface RouteLine {
 /** What a GPX or TCX file holds, before the lines to import are selected. */
 export interface RouteDocument {
   name: string;
-  tracks: RouteLine[];
-  routes: RouteLine[];
+  tracks: DocumentLine[];
+  routes: DocumentLine[];
   waypointCount: number;
 }
 
@@ -34,13 +34,13 @@ export function hasValidPosition({ lat, lon }: RoutePoint): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
 }
 
-export function startLine(lines: RouteLine[]): RouteLine {
+export function startLine(lines: DocumentLine[]): DocumentLine {
   const line = { name: '', segments: [[]], skippedPointCount: 0 };
   lines.push(line);
   return line;
 }
 
-export function appendPoint(line: RouteLine, point: RoutePoint): void {
+export function appendPoint(line: DocumentLine, point: RoutePoint): void {
   if (hasValidPosition(point)) line.segments[line.segments.length - 1].push(point);
   else line.skippedPointCount += 1;
 }

@@ -8,7 +8,7 @@ import type { PermissionService } from '../../types/permissions';
 import type { Place } from '../../types/place';
 import { ProviderError } from '../../types/providerError';
 import type { RoutePreviewService, RoutePreviewState } from '../../types/routePreview';
-import { RATE_LIMIT_BACKOFF_MS, runProviderRequest } from '../../utils/providerRequest';
+import { ProviderRequester } from '../../utils/providerRequest';
 import { createOriginWaypoint, isFixCurrent } from '../navigation/fixQuality';
 
 const IDLE_STATE: RoutePreviewState = {
@@ -37,7 +37,7 @@ export function createRoutePreviewService({
   /** Only the response to the request with this id is shown. */
   let latestRequestId = 0;
   /** Outlives the preview, so that choosing another destination does not end the backoff. */
-  let backoffEndMs = -Infinity;
+  const requester = new ProviderRequester(clock);
   let cancelCountdown = (): void => {};
 
   function resetPreview(changes: Partial<RoutePreviewState>): void {
@@ -63,13 +63,10 @@ export function createRoutePreviewService({
       { lat: destination.lat, lon: destination.lon },
     ];
     try {
-      const routes = await runProviderRequest(clock, () => directions.getRoutes(waypoints));
+      const routes = await requester.runRequest(() => directions.getRoutes(waypoints));
       if (requestId !== latestRequestId) return;
       store.setState({ status: routes.length > 0 ? 'ready' : 'noRoute', routes });
     } catch (error) {
-      if (error instanceof ProviderError && error.code === 'rateLimited') {
-        backoffEndMs = clock.getMonotonicMs() + RATE_LIMIT_BACKOFF_MS;
-      }
       if (requestId === latestRequestId) showError(destination, error);
     }
   }
@@ -81,7 +78,7 @@ export function createRoutePreviewService({
 
   function openPreview(destination: Place): void {
     const { fix } = location.store.getState();
-    const backoffMs = backoffEndMs - clock.getMonotonicMs();
+    const backoffMs = requester.remainingBackoffMs;
     if (permissions.store.getState().location !== 'granted') {
       return resetPreview({ status: 'locationDenied', destination });
     }

@@ -1,4 +1,5 @@
 import type { RouteDetail } from '../../types/route';
+import { reverseSegments } from '../../utils/geo';
 
 /** The route as it is ridden from its end: its descents become climbs. */
 export function reverseRouteDetail(route: RouteDetail): RouteDetail {
@@ -6,7 +7,7 @@ export function reverseRouteDetail(route: RouteDetail): RouteDetail {
     ...route,
     climbM: route.descentM,
     descentM: route.climbM,
-    displaySegments: route.displaySegments.map((segment) => [...segment].reverse()).reverse(),
+    displaySegments: reverseSegments(route.displaySegments),
     elevationProfile: route.elevationProfile
       .map((sample) => ({ ...sample, distanceM: route.distanceM - sample.distanceM }))
       .reverse(),

@@ -5,7 +5,7 @@ import type { LatLon } from '../../types/geo';
 import { NEARBY_RADIUS_M, type Place, type PlaceSearch } from '../../types/place';
 import { ProviderError } from '../../types/providerError';
 import type { RecentSearch, SearchQuery, SearchService } from '../../types/search';
-import { RATE_LIMIT_BACKOFF_MS, runProviderRequest } from '../../utils/providerRequest';
+import { ProviderRequester } from '../../utils/providerRequest';
 import { deleteRecentSearches, insertRecentSearch, selectRecentSearches } from './recentSearches';
 
 type Dependencies = Pick<Adapters, 'clock' | 'createId' | 'database' | 'reportError'> & {
@@ -20,7 +20,7 @@ export function createSearchService({
   reportError,
 }: Dependencies): SearchService {
   const store = createStore<{ recentSearches: RecentSearch[] }>(() => ({ recentSearches: [] }));
-  let backoffEndMs = -Infinity;
+  const requester = new ProviderRequester(clock);
 
   /** A database error must not fail the search that caused the write. */
   function updateRecentSearches(writeChange?: () => void): void {
@@ -51,19 +51,13 @@ export function createSearchService({
     },
 
     async runSearch(search, center) {
-      if (clock.getMonotonicMs() < backoffEndMs) return { status: 'failed', cause: 'rateLimited' };
       try {
-        const places = await runProviderRequest(clock, () => requestPlaces(search, center));
+        const places = await requester.runRequest(() => requestPlaces(search, center));
         return { status: 'found', places };
       } catch (error) {
-        if (!(error instanceof ProviderError)) {
-          reportError(error);
-          return { status: 'failed', cause: 'unexpected' };
-        }
-        if (error.code === 'rateLimited') {
-          backoffEndMs = clock.getMonotonicMs() + RATE_LIMIT_BACKOFF_MS;
-        }
-        return { status: 'failed', cause: error.code };
+        if (error instanceof ProviderError) return { status: 'failed', cause: error.code };
+        reportError(error);
+        return { status: 'failed', cause: 'unexpected' };
       }
     },
   };
