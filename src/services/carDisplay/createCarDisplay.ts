@@ -66,8 +66,13 @@ export function createCarDisplay(services: Services): CarDisplay {
   const commands = new CarCommands(services, session);
   let subscriptions: Unsubscribe[] = [];
 
+  /** Runs inside the recorder's state changes, which an error here must not interrupt. */
   function publishState(): void {
-    store.setState(describeDisplay(services, session.getState()), true);
+    try {
+      store.setState(describeDisplay(services, session.getState()), true);
+    } catch (error) {
+      services.reportError(error);
+    }
   }
 
   return {

@@ -85,6 +85,20 @@ describe('recording from the car display', () => {
     expect(car.state.map.alert?.title).toBe('Clip locked');
   });
 
+  it('continues when the car display fails', async () => {
+    const { adapters, app, car } = await createCarFixture();
+    const error = new Error('The car display failed');
+    car.store.subscribe(() => {
+      throw error;
+    });
+
+    await car.pressButtons('Record');
+    await adapters.clock.advanceTime(185_000);
+
+    expect(listTrips(app)[0].clips).toMatchObject([{ state: 'saved' }, { state: 'recording' }]);
+    expect(adapters.outputs.errors).toContain(error);
+  });
+
   it('keeps guidance running after Stop', async () => {
     const { app, car } = await createCarFixture();
     await startSearchedDrive(app);
