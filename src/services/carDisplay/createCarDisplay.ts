@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CarDisplay, CarDisplayState } from '../../types/carDisplay';
 import type { Services } from '../../types/services';
 import type { Unsubscribe } from '../../types/store';
+import { attemptOperation } from '../../utils/attemptOperation';
 import { CarCommands } from './CarCommands';
 import { type CarScreen, type CarSession, INITIAL_SESSION } from './carSession';
 import { describeDisplay } from './describeDisplay';
@@ -68,11 +69,10 @@ export function createCarDisplay(services: Services): CarDisplay {
 
   /** Runs inside the recorder's state changes, which an error here must not interrupt. */
   function publishState(): void {
-    try {
-      store.setState(describeDisplay(services, session.getState()), true);
-    } catch (error) {
-      services.reportError(error);
-    }
+    attemptOperation(
+      () => store.setState(describeDisplay(services, session.getState()), true),
+      services.reportError,
+    );
   }
 
   return {
