@@ -34,11 +34,23 @@ function resolveNodeRuns(nodeIds: number[], nodes: NodeTable): number[][] {
   return runs.filter((run) => run.length > 1).map((run) => run.slice());
 }
 
+/** Returns one object for all equal attributes, which the ways of a street mostly have. */
+function createAttributePool(): (attributes: RoadAttributes) => RoadAttributes {
+  const attributesByKey = new Map<string, RoadAttributes>();
+  return (attributes) => {
+    const key = JSON.stringify(attributes);
+    if (!attributesByKey.has(key)) attributesByKey.set(key, attributes);
+    return attributesByKey.get(key)!;
+  };
+}
+
 /** Collects what routing needs in one pass over the elements. */
 export async function readRoads(readElements: ReadOsmElements): Promise<RoadData> {
   const nodeCollector = new NodeCollector();
   const obstacles = new Map<number, Obstacle>();
-  const ways: { wayId: number; attributes: RoadAttributes; nodeIds: number[] }[] = [];
+  let nodes: NodeTable | undefined;
+  const roads: Road[] = [];
+  const shareAttributes = createAttributePool();
   const restrictions: OsmRelation[] = [];
   const taggedDrivingSides: RoadData['taggedDrivingSides'] = [];
 
@@ -50,7 +62,11 @@ export async function readRoads(readElements: ReadOsmElements): Promise<RoadData
         if (obstacle) obstacles.set(nodeIndex, obstacle);
       } else if (element.type === 'way') {
         const attributes = element.tags && parseRoadAttributes(element.tags);
-        if (attributes) ways.push({ wayId: element.id, attributes, nodeIds: element.refs });
+        if (!attributes) continue;
+        nodes ??= nodeCollector.createTable();
+        for (const nodeIndexes of resolveNodeRuns(element.refs, nodes)) {
+          roads.push({ wayId: element.id, attributes: shareAttributes(attributes), nodeIndexes });
+        }
       } else if (element.tags) {
         if (element.tags.type?.startsWith('restriction')) restrictions.push(element);
         const drivingSide = parseDrivingSide(element.tags);
@@ -59,9 +75,6 @@ export async function readRoads(readElements: ReadOsmElements): Promise<RoadData
     }
   }
 
-  const nodes = nodeCollector.createTable();
-  const roads = ways.flatMap(({ wayId, attributes, nodeIds }) =>
-    resolveNodeRuns(nodeIds, nodes).map((nodeIndexes) => ({ wayId, attributes, nodeIndexes })),
-  );
+  nodes ??= nodeCollector.createTable();
   return { nodes, obstacles, roads, restrictions, taggedDrivingSides };
 }

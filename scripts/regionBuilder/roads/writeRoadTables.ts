@@ -5,7 +5,7 @@ import type { ReadOsmElements, ReportProgress } from '../osm';
 import { buildTurnGraph, type TurnGraph, weighTurnGraph } from './buildTurnGraph';
 import { contractGraph, contractGraphInOrder } from './contractGraph';
 import { detectDrivingSide } from './detectDrivingSide';
-import { findConnectivity } from './findConnectivity';
+import { type Connectivity, findConnectivity } from './findConnectivity';
 import { readRoads } from './readRoads';
 import { createTileLayout, type TileLayout } from './tileLayout';
 import { writeEdgeTiles } from './writeEdgeTiles';
@@ -19,6 +19,13 @@ const SCHEMA = `
   CREATE TABLE road_cells (id INTEGER PRIMARY KEY, edge_ids BLOB NOT NULL);
 `;
 
+// Each stage is a function of its own, so that its large arrays can be freed when it returns.
+
+function findRoadConnectivity(graph: TurnGraph): Connectivity {
+  const isPublic = (vertex: number): boolean => graph.edges[vertex].travel.access === 'public';
+  return findConnectivity(weighTurnGraph(graph, 'fastest'), isPublic);
+}
+
 function writeFastestHierarchy(
   database: Database,
   graph: TurnGraph,
@@ -27,6 +34,16 @@ function writeFastestHierarchy(
   const layout = createTileLayout(hierarchy.order);
   writeHierarchyTiles(database, 'fastest', hierarchy, layout);
   return { order: hierarchy.order, layout };
+}
+
+function writeTollFreeHierarchy(
+  database: Database,
+  graph: TurnGraph,
+  order: Int32Array,
+  layout: TileLayout,
+): void {
+  const hierarchy = contractGraphInOrder(weighTurnGraph(graph, 'tollFree'), order);
+  writeHierarchyTiles(database, 'tollFree', hierarchy, layout);
 }
 
 /** With an `edgeCount` of 0 the extract has no road for cars, and `bounds` means nothing. */
@@ -41,10 +58,7 @@ export async function writeRoadTables(
   reportProgress(`Connecting ${data.roads.length} roads`);
   const drivingSide = detectDrivingSide(data);
   const graph = buildTurnGraph(data, drivingSide);
-  const connectivity = findConnectivity(
-    weighTurnGraph(graph, 'fastest'),
-    (vertex) => graph.edges[vertex].travel.access === 'public',
-  );
+  const connectivity = findRoadConnectivity(graph);
 
   reportProgress(`Preparing fastest routes over ${graph.edges.length} edges`);
   // Unlike BEGIN, a savepoint also works inside a transaction of the caller.
@@ -52,8 +66,7 @@ export async function writeRoadTables(
   const { order, layout } = writeFastestHierarchy(database, graph);
   if (graph.edges.some((edge) => edge.isToll)) {
     reportProgress('Preparing toll-free routes');
-    const hierarchy = contractGraphInOrder(weighTurnGraph(graph, 'tollFree'), order);
-    writeHierarchyTiles(database, 'tollFree', hierarchy, layout);
+    writeTollFreeHierarchy(database, graph, order, layout);
   }
 
   reportProgress('Writing roads');
