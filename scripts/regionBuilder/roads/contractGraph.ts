@@ -7,8 +7,6 @@ import { WitnessSearch } from './WitnessSearch';
 
 /** A contraction hierarchy. Each vertex lists only its arcs to and from vertices of higher rank. */
 export interface Hierarchy {
-  /** The vertices from the lowest rank to the highest. */
-  order: Int32Array;
   outgoing: ArcLists;
   incoming: ArcLists;
 }
@@ -19,6 +17,7 @@ const PRIORITY_TOLERANCE = 1;
 // A witness search settles this many vertices: few to estimate a priority, more before a removal.
 const QUICK_SETTLED_COUNT = 6;
 const THOROUGH_SETTLED_COUNT = 80;
+const REORDERED_FRACTION = 0.02;
 
 /** A graph from which vertices are removed one by one. A removed vertex keeps its own lists. */
 class ShrinkingGraph {
@@ -64,17 +63,13 @@ class ShrinkingGraph {
   }
 }
 
-/** Chooses the order as it goes. A priority is checked again only when its vertex comes up. */
-export function contractGraph(weightedGraph: WeightedGraph): Hierarchy {
-  const { vertexCount } = weightedGraph;
-  const graph = new ShrinkingGraph(weightedGraph);
-  const queue = new FlatQueue<number>(vertexCount);
-  for (let vertex = 0; vertex < vertexCount; vertex += 1) {
-    queue.push(vertex, graph.estimatePriority(vertex));
-  }
+/** Removes `vertices` and returns their order. A priority is updated when its vertex comes up. */
+function removeByPriority(graph: ShrinkingGraph, vertices: Int32Array): Int32Array {
+  const queue = new FlatQueue<number>(vertices.length);
+  for (const vertex of vertices) queue.push(vertex, graph.estimatePriority(vertex));
 
-  const order = new Int32Array(vertexCount);
-  for (let rank = 0; rank < vertexCount;) {
+  const order = new Int32Array(vertices.length);
+  for (let rank = 0; rank < order.length;) {
     const vertex = queue.pop()!;
     const priority = graph.estimatePriority(vertex);
     if (priority > (queue.peekValue() ?? Infinity) + PRIORITY_TOLERANCE) {
@@ -84,12 +79,25 @@ export function contractGraph(weightedGraph: WeightedGraph): Hierarchy {
       order[rank++] = vertex;
     }
   }
+  return order;
+}
+
+/** `order` lists the vertices from the lowest rank to the highest. */
+export function contractGraph(weightedGraph: WeightedGraph): Hierarchy & { order: Int32Array } {
+  const graph = new ShrinkingGraph(weightedGraph);
+  const vertices = new Int32Array(weightedGraph.vertexCount).map((_, vertex) => vertex);
+  const order = removeByPriority(graph, vertices);
   return { order, outgoing: graph.outgoing, incoming: graph.incoming };
 }
 
-/** Reuses the order of another metric's hierarchy, which is faster and keeps the same edge IDs. */
-export function contractGraphInOrder(weightedGraph: WeightedGraph, order: Int32Array): Hierarchy {
+/**
+ * Follows the order of another metric's hierarchy, which is fast and leaves most tiles equal.
+ * The top is ordered anew, because a different set of roads carries the long trips.
+ */
+export function recontractGraph(weightedGraph: WeightedGraph, order: Int32Array): Hierarchy {
   const graph = new ShrinkingGraph(weightedGraph);
-  for (const vertex of order) graph.removeVertex(vertex);
-  return { order, outgoing: graph.outgoing, incoming: graph.incoming };
+  const keptCount = Math.floor(order.length * (1 - REORDERED_FRACTION));
+  for (const vertex of order.subarray(0, keptCount)) graph.removeVertex(vertex);
+  removeByPriority(graph, order.subarray(keptCount));
+  return { outgoing: graph.outgoing, incoming: graph.incoming };
 }

@@ -3,7 +3,7 @@ import type { Database } from 'sql.js';
 import type { Bounds } from '../../../src/types/geo';
 import type { ReadOsmElements, ReportProgress } from '../osm';
 import { buildTurnGraph, type TurnGraph, weighTurnGraph } from './buildTurnGraph';
-import { contractGraph, contractGraphInOrder } from './contractGraph';
+import { contractGraph, recontractGraph } from './contractGraph';
 import { detectDrivingSide } from './detectDrivingSide';
 import { type Connectivity, findConnectivity } from './findConnectivity';
 import { readRoads } from './readRoads';
@@ -42,7 +42,7 @@ function writeTollFreeHierarchy(
   order: Int32Array,
   layout: TileLayout,
 ): void {
-  const hierarchy = contractGraphInOrder(weighTurnGraph(graph, 'tollFree'), order);
+  const hierarchy = recontractGraph(weighTurnGraph(graph, 'tollFree'), order);
   writeHierarchyTiles(database, 'tollFree', hierarchy, layout);
 }
 
