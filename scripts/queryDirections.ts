@@ -1,12 +1,12 @@
 // Usage: npm run -s directions:query -- REGION PAIRS.json
-import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 
 import { createRegionDirections } from '../src/services/directions/createRegionDirections';
 import type { Directions, DirectionsRoute } from '../src/types/directions';
 import { ProviderError } from '../src/types/providerError';
 import { systemClock } from '../src/utils/systemClock';
-import { createRegionLookup, loadRegionFile } from './regionBuilder/loadRegion';
+import { loadRegionArgument, readJsonArgument } from './commandInput';
+import { createRegionLookup } from './regionBuilder/loadRegion';
 import { runCommand } from './runCommand';
 
 const USAGE = 'Usage: npm run -s directions:query -- REGION PAIRS.json';
@@ -17,14 +17,6 @@ const positionSchema = z.object({
 });
 const pairSchema = z.object({ origin: positionSchema, destination: positionSchema });
 type Pair = z.infer<typeof pairSchema>;
-
-async function readPairs(pairsPath: string): Promise<Pair[]> {
-  // TextDecoder drops the byte order mark that some editors write.
-  const text = new TextDecoder().decode(await readFile(pairsPath));
-  const result = z.array(pairSchema).safeParse(JSON.parse(text));
-  if (result.success) return result.data;
-  throw new Error(`${pairsPath} is not a list of pairs:\n${z.prettifyError(result.error)}`);
-}
 
 async function queryRoutes(directions: Directions, pair: Pair): Promise<DirectionsRoute[]> {
   try {
@@ -55,8 +47,8 @@ runCommand(async () => {
   const [regionPath, pairsPath, ...otherArguments] = process.argv.slice(2);
   if (!pairsPath || otherArguments.length > 0) throw new Error(USAGE);
 
-  const pairs = await readPairs(pairsPath);
-  const regions = createRegionLookup(await loadRegionFile(regionPath));
+  const pairs = await readJsonArgument(pairsPath, z.array(pairSchema));
+  const regions = createRegionLookup(await loadRegionArgument(regionPath));
   const directions = createRegionDirections({ regions, clock: systemClock });
   const results: object[] = [];
   for (const pair of pairs) {
