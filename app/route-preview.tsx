@@ -1,43 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { StartButtons } from '../src/components/drive/StartButtons';
 import { AlternativesMap } from '../src/components/routePreview/AlternativesMap';
 import { PreviewStatus } from '../src/components/routePreview/PreviewStatus';
 import { RouteOption } from '../src/components/routePreview/RouteOption';
-import { Button, ButtonRow, MapPanelLayout, Text } from '../src/components/ui';
+import { MapPanelLayout, Text } from '../src/components/ui';
 import { useRoutePreview } from '../src/hooks/useRoutePreview';
 import { strings } from '../src/i18n';
 import { spacing } from '../src/theme';
 
 export default function RoutePreviewScreen(): ReactElement | null {
   const preview = useRoutePreview();
-  const {
-    status,
-    destination,
-    routes,
-    selectedIndex,
-    isStarting,
-    selectRoute,
-    startSelectedRoute,
-  } = preview;
+  const { status, destination, routes, selectedIndex, selectRoute, startSelectedRoute } = preview;
   if (!destination) return null;
 
   const subtitle = status === 'ready' ? strings.plan.preview.trafficNote : destination.address;
   const footer = status === 'ready' && (
-    <ButtonRow>
-      <Button
-        label={strings.drive.navigateOnly}
-        variant="secondary"
-        isDisabled={isStarting}
-        onPress={() => startSelectedRoute(false)}
-      />
-      <Button
-        label={strings.drive.start}
-        icon="videocam"
-        isBusy={isStarting}
-        onPress={() => startSelectedRoute(true)}
-      />
-    </ButtonRow>
+    <StartButtons label={strings.drive.start} onStart={startSelectedRoute} />
   );
   return (
     <MapPanelLayout

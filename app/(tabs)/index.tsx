@@ -6,7 +6,7 @@ import { HomeMap } from '../../src/components/search/HomeMap';
 import { MapControls } from '../../src/components/search/MapControls';
 import { SearchSheet } from '../../src/components/search/SearchSheet';
 import { Chip } from '../../src/components/ui';
-import { useBackButton } from '../../src/hooks/useBackButton';
+import { useAndroidBack } from '../../src/hooks/useAndroidBack';
 import { useHomeMap } from '../../src/hooks/useHomeMap';
 import { strings } from '../../src/i18n';
 import { spacing } from '../../src/theme';
@@ -19,7 +19,7 @@ export default function MapScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const { isOpen, closeSearch, repeatSearch } = model.search;
-  useBackButton(isOpen ? closeSearch : null);
+  useAndroidBack(isOpen ? closeSearch : null);
 
   const isLandscape = width > height;
   const sheetHeight = height * (isLandscape ? 0.7 : SHEET_HEIGHT_FRACTION);

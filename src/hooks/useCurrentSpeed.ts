@@ -3,8 +3,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../contexts/ServicesContext';
 import type { LocationFix } from '../types/geo';
-
-const MAX_FIX_AGE_MS = 3000;
+import { MAX_FIX_AGE_MS } from '../utils/overlay';
 
 /** The measured speed in m/s, or null once the last fix is older than 3 s. */
 export function useCurrentSpeed(): number | null {

@@ -8,7 +8,7 @@ export function useOpenDrive(): () => void {
   const router = useRouter();
   return () => {
     if (router.canDismiss()) router.dismissAll();
-    router.push('/drive');
+    router.navigate('/drive');
   };
 }
 

@@ -14,14 +14,13 @@ export interface JoinQuestion extends JoinChoice {
 
 interface FollowRoute {
   followRoute: (options: { shouldRecord: boolean }) => void;
-  isStarting: boolean;
   /** Set while a rider who is far from the route chooses where to join it. */
   joinQuestion: JoinQuestion | null;
 }
 
 export function useFollowRoute({ route: detail, isReversed }: RouteDetailModel): FollowRoute {
   const { location, routes } = useServices();
-  const { startDrive, isStarting } = useStartDrive();
+  const { startDrive } = useStartDrive();
   const [joinQuestion, setJoinQuestion] = useState<JoinQuestion | null>(null);
 
   function followRoute({ shouldRecord }: { shouldRecord: boolean }): void {
@@ -36,5 +35,5 @@ export function useFollowRoute({ route: detail, isReversed }: RouteDetailModel):
     setJoinQuestion({ ...choice, answer: joinRoute, dismiss: () => setJoinQuestion(null) });
   }
 
-  return { followRoute, isStarting, joinQuestion };
+  return { followRoute, joinQuestion };
 }

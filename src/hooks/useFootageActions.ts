@@ -4,7 +4,6 @@ import { useServices } from '../contexts/ServicesContext';
 import { useShowToast } from '../contexts/ToastContext';
 import { strings } from '../i18n';
 import type { Clip } from '../types/footage';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 type ActionName = keyof typeof strings.library.failures;
 
@@ -32,7 +31,6 @@ export function useFootageActions(): FootageActions {
   const showToast = useShowToast();
   const [pendingAction, setPendingAction] = useState<ActionName | null>(null);
   const runningActions = useRef(new Set<ActionName>());
-  const isDoubleTap = useDoubleTapGuard();
 
   async function runAction(name: ActionName, action: () => Promise<void>): Promise<boolean> {
     if (runningActions.current.has(name)) return false;
@@ -52,7 +50,6 @@ export function useFootageActions(): FootageActions {
   }
 
   async function toggleLock(clips: Clip[]): Promise<boolean> {
-    if (isDoubleTap()) return false;
     const shouldLock = !areAllLocked(clips);
     return runAction(shouldLock ? 'lock' : 'unlock', async () => {
       await library.setClipsLocked(getClipIds(clips), shouldLock);

@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { useServices } from '../contexts/ServicesContext';
 import type { PermissionName, PermissionState } from '../types/permissions';
 import { useAndroidBack } from './useAndroidBack';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 /** Each page explains its permissions before it requests them, in this order. */
 export const WELCOME_PERMISSIONS: PermissionName[] = ['camera', 'microphone', 'location'];
@@ -36,7 +35,6 @@ export function canRequestPermission(name: PermissionName, statuses: PermissionS
 export function useOnboarding(): Onboarding {
   const { permissions, settings } = useServices();
   const router = useRouter();
-  const isDoubleTap = useDoubleTapGuard();
   const hasCamera = useStore(permissions.store, (state) => state.camera === 'granted');
   const [page, setPage] = useState<Page>('welcome');
   const [hasSkippedCamera, setHasSkippedCamera] = useState(false);
@@ -57,7 +55,6 @@ export function useOnboarding(): Onboarding {
   }
 
   async function requestAndAdvance(): Promise<void> {
-    if (isDoubleTap()) return;
     setIsRequesting(true);
     for (const name of page === 'welcome' ? WELCOME_PERMISSIONS : BACKGROUND_PERMISSIONS) {
       const statuses = permissions.store.getState();
@@ -73,9 +70,7 @@ export function useOnboarding(): Onboarding {
     step: isBlocked ? 'cameraBlocker' : page,
     isRequesting,
     requestAndAdvance,
-    skipPage() {
-      if (!isDoubleTap()) advance();
-    },
+    skipPage: advance,
     skipCamera: () => setHasSkippedCamera(true),
     finish,
   };

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useServices } from '../contexts/ServicesContext';
 import type { LatLon } from '../types/geo';
@@ -91,6 +92,7 @@ export function usePlaceSearch(getCenter: () => LatLon | null): PlaceSearchModel
     repeatSearch: () => setRequest(request && { ...request, center: getCenter(), delayMs: 0 }),
     choosePlace(place) {
       if (request) search.addRecentSearch(request.query);
+      Keyboard.dismiss();
       routePreview.openPreview(place);
     },
   };

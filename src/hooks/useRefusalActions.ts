@@ -53,7 +53,7 @@ export function useRefusalActions(
     strings.common.openSettings,
     permissions.openSystemSettings,
   );
-  const openLibrary = createExitAction(text.openLibrary, () => openTab('/library'));
+  const openLibrary = createExitAction(strings.library.open, () => openTab('/library'));
   const navigateOnly = request.target
     ? [
         {

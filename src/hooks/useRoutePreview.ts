@@ -7,15 +7,14 @@ import type { RoutePreviewState } from '../types/routePreview';
 import { useStartDrive } from './useStartDrive';
 
 interface RoutePreviewModel extends RoutePreviewState {
-  isStarting: boolean;
   selectRoute(index: number): void;
-  startSelectedRoute(shouldRecord: boolean): void;
+  startSelectedRoute(options: { shouldRecord: boolean }): void;
 }
 
 /** The shared preview. Leaving the screen closes it, and closing it elsewhere leaves the screen. */
 export function useRoutePreview(): RoutePreviewModel {
   const { drive, routePreview } = useServices();
-  const { startDrive, isStarting } = useStartDrive();
+  const { startDrive } = useStartDrive();
   const router = useRouter();
   const state = useStore(routePreview.store);
   const { destination, routes, selectedIndex } = state;
@@ -32,9 +31,8 @@ export function useRoutePreview(): RoutePreviewModel {
 
   return {
     ...state,
-    isStarting,
     selectRoute: routePreview.selectRoute,
-    startSelectedRoute(shouldRecord) {
+    startSelectedRoute({ shouldRecord }) {
       if (!destination) return;
       startDrive({
         target: { kind: 'destination', destination, route: routes[selectedIndex] },

@@ -27,7 +27,7 @@ export interface MapLine {
 
 export type MapPin = LatLon & { id: string; isSelected?: boolean } & (
     | { kind: 'place'; category: Place['category']; name: string }
-    | { kind: 'start' | 'destination' | 'event' }
+    | { kind: 'start' | 'destination' }
     /** A bubble such as "29 min" beside a route. */
     | { kind: 'label'; text: string }
   );

@@ -62,7 +62,6 @@ export class Formatter {
   private readonly integerFormat: Intl.NumberFormat;
   private readonly decimalFormat: Intl.NumberFormat;
   private readonly timeFormat: Intl.DateTimeFormat;
-  private readonly timeWithSecondsFormat: Intl.DateTimeFormat;
   private readonly weekdayFormat: Intl.DateTimeFormat;
   private readonly dateFormat: Intl.DateTimeFormat;
 
@@ -77,10 +76,6 @@ export class Formatter {
     this.integerFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 0 });
     this.decimalFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 1 });
     this.timeFormat = new Intl.DateTimeFormat(languageTag, time);
-    this.timeWithSecondsFormat = new Intl.DateTimeFormat(languageTag, {
-      ...time,
-      second: '2-digit',
-    });
     this.weekdayFormat = new Intl.DateTimeFormat(languageTag, { ...day, weekday: 'short' });
     this.dateFormat = new Intl.DateTimeFormat(languageTag, { ...day, year: 'numeric' });
   }
@@ -136,10 +131,6 @@ export class Formatter {
 
   formatTime(instant: Instant): string {
     return this.timeFormat.format(new Date(instant));
-  }
-
-  formatTimeWithSeconds(instant: Instant): string {
-    return this.timeWithSecondsFormat.format(new Date(instant));
   }
 
   formatDate(instant: Instant): string {

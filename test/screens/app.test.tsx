@@ -4,7 +4,7 @@ import { screen } from 'expo-router/testing-library';
 import { createTestAdapters } from '../fakes/createTestAdapters';
 import { openTestDatabase } from '../fakes/createTestDatabase';
 import { createTestServices, wireTestServices } from '../fakes/createTestServices';
-import { pressButton } from './interactions';
+import { pressControl } from './interactions';
 import { FAKE_VIEWS, renderApp, runAndRender } from './renderApp';
 
 test('a starting screen shows until the stored data is open', async () => {
@@ -23,8 +23,8 @@ test('a damaged database can be replaced after a confirmation', async () => {
   await app.services.startup.startApp();
   await renderApp(app);
 
-  await pressButton('Rebuild Library');
-  await pressButton('Rebuild');
+  await pressControl('Rebuild Library');
+  await pressControl('Rebuild');
 
   expect(app.adapters.outputs.replaceDatabaseCount).toBe(1);
 });
@@ -54,10 +54,33 @@ test('a screen that throws says that recording continues', async () => {
   consoleError.mockRestore();
 });
 
+test('Retry leaves a screen that keeps throwing', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const Viewfinder = () => {
+    throw new Error('The view failed');
+  };
+  await renderApp(await createTestServices(), '/settings', { ...FAKE_VIEWS, Viewfinder });
+  await pressControl('Aim your camera');
+
+  await pressControl('Retry');
+
+  expect(screen.getByRole('tab', { name: 'Library' })).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
+
 test('an unknown link offers the way to the map', async () => {
   const router = await renderApp(await createTestServices(), '/no-such-screen');
 
-  await pressButton('Open the map');
+  await pressControl('Open the map');
 
   expect(router.getPathname()).toBe('/');
+});
+
+test('a link that opens the app is followed once the stored data is open', async () => {
+  const app = wireTestServices((await createTestServices()).adapters);
+  const router = await renderApp(app, '/open-file');
+
+  await runAndRender(app.services.startup.startApp);
+
+  expect(router.getPathname()).toBe('/routes');
 });

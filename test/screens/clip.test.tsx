@@ -4,7 +4,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import type { TripSeed } from '../fakes/seedFootage';
 import type { FakeVideoPlayer } from './fakeExpoVideo';
-import { createAppWithTrips, pressControl, startRecording } from './footageScreens';
+import { createAppWithTrips, startRecording } from './footageScreens';
+import { advanceTime, doubleTap, pressControl } from './interactions';
 import { renderApp, runAndRender } from './renderApp';
 import { BYTES_PER_GB } from '../../src/utils/units';
 
@@ -74,7 +75,7 @@ describe('playback', () => {
 
   test('seeks to where the scrubber is dragged, and plays on', async () => {
     await playClip();
-    await setLayout(screen.getByRole('slider'), 300);
+    await setLayout(screen.getByRole('adjustable'), 300);
     await runAndRender(() =>
       fireGestureHandler(getByGestureTestId('scrubber'), [
         { state: State.BEGAN, x: 30 },
@@ -89,8 +90,8 @@ describe('playback', () => {
   test('lets a screen reader adjust the scrubber', async () => {
     await playClip({}, '?offsetS=10');
     const nativeEvent = { actionName: 'decrement' };
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent });
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '0:08 of 1:00' });
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '0:08 of 1:00' });
   });
 
   test('marks and names an event on the scrubber', async () => {
@@ -158,7 +159,7 @@ describe('problems', () => {
   test('moves on from a video that fails to load', async () => {
     await openClip(TWO_CLIPS);
     act(() => getPlayer().setStatus('error'));
-    expect(screen.getByText('This video can’t be played')).toBeOnTheScreen();
+    expect(screen.getByText("This video can't be played")).toBeOnTheScreen();
     await pressControl('Next clip');
     loadVideo();
     expect(getPlayer().playing).toBe(true);
@@ -171,7 +172,7 @@ describe('problems', () => {
     await renderApp(app, `/clip/${app.clipIds[0]}`);
     expect(screen.queryByTestId('video')).toBeNull();
     await pressControl('Turn mic off and play');
-    await runAndRender(() => app.adapters.clock.advanceTime(1000));
+    await advanceTime(app, 1000);
     expect(screen.getByTestId('video')).toBeOnTheScreen();
   });
 
@@ -180,7 +181,7 @@ describe('problems', () => {
     await startRecording(app);
     await renderApp(app, `/clip/${app.services.recording.store.getState().liveClipId}`);
     expect(screen.getByText('This clip is still recording')).toBeOnTheScreen();
-    await runAndRender(() => app.adapters.clock.advanceTime(181_000));
+    await advanceTime(app, 181_000);
     expect(screen.getByTestId('video')).toBeOnTheScreen();
   });
 });
@@ -199,7 +200,7 @@ describe('actions', () => {
     const { adapters } = await playClip();
     jest.spyOn(adapters.fileExporter, 'shareFile').mockRejectedValue(new Error('no share sheet'));
     await pressControl('Share');
-    expect(screen.getByText('Couldn’t share this clip. Try again.')).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't share this clip. Try again.")).toBeOnTheScreen();
   });
 
   test('confirms a save to Photos', async () => {
@@ -220,9 +221,14 @@ describe('actions', () => {
 
   test('leaves the clip locked after a double tap on Lock', async () => {
     const { services, clipIds } = await playClip();
-    await pressControl('Lock');
-    await pressControl('Unlock');
+    await doubleTap('Lock', 'Unlock');
     expect(services.library.getClip(clipIds[0])?.locked).toBe(true);
+  });
+
+  test('skips twice on a double tap', async () => {
+    await playClip();
+    await doubleTap('Forward 5 seconds');
+    expect(getPlayer().currentTime).toBe(10);
   });
 
   test('unlocks a locked clip', async () => {
@@ -251,6 +257,6 @@ describe('actions', () => {
     jest.spyOn(services.library, 'deleteClips').mockRejectedValue(new Error('database locked'));
     await pressControl('Delete');
     await pressControl('Delete');
-    expect(screen.getByText('Couldn’t delete. Try again.')).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't delete. Try again.")).toBeOnTheScreen();
   });
 });

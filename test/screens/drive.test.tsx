@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { Dimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 
 import { BYTES_PER_GB } from '../../src/utils/units';
 import { createTestServices, type TestApp } from '../fakes/createTestServices';
@@ -11,7 +11,7 @@ import {
   startSearchedDrive,
 } from '../fakes/driving';
 import { seedFootage } from '../fakes/seedFootage';
-import { advanceTime, pressButton } from './interactions';
+import { advanceTime, doubleTap, pressControl } from './interactions';
 import { FAKE_VIEWS, renderApp, runAndRender } from './renderApp';
 
 let app: TestApp;
@@ -76,7 +76,7 @@ describe('following a track while recording', () => {
   test('swaps the map and the camera when the inset is pressed', async () => {
     await openDrive();
 
-    await pressButton('Show the camera large');
+    await pressControl('Show the camera large');
 
     expect(screen.getByRole('button', { name: 'Show the map large' })).toBeOnTheScreen();
   });
@@ -98,6 +98,15 @@ describe('following a track while recording', () => {
     expect(screen.getByLabelText('Speed — km/h')).toBeOnTheScreen();
   });
 
+  test('says when location access is revoked', async () => {
+    await openDrive();
+
+    app.adapters.permissionGateway.statuses.location = 'blocked';
+    await runAndRender(app.services.permissions.refreshPermissions);
+
+    expect(screen.getByText('Precise location is off')).toBeOnTheScreen();
+  });
+
   test('keeps recording after arrival', async () => {
     await openDrive({ target: createTrackTarget(400, 0) });
 
@@ -110,7 +119,7 @@ describe('following a track while recording', () => {
   test('mutes the voice', async () => {
     await openDrive();
 
-    await pressButton('Mute voice guidance');
+    await pressControl('Mute voice guidance');
 
     expect(app.services.settings.store.getState().voiceOn).toBe(false);
   });
@@ -157,8 +166,8 @@ describe('stopping', () => {
   test('Stop recording keeps guidance running', async () => {
     await openDrive();
 
-    await pressButton('Stop');
-    await pressButton('Stop recording');
+    await pressControl('Stop');
+    await pressControl('Stop recording');
 
     expect(screen.queryByText(/REC/)).toBeNull();
     expect(getBanner()).toBeOnTheScreen();
@@ -167,7 +176,7 @@ describe('stopping', () => {
   test('End route keeps recording', async () => {
     await openDrive();
 
-    await pressButton('End route');
+    await pressControl('End route');
 
     expect(screen.queryByTestId('maneuver-banner')).toBeNull();
     expect(screen.getByText('REC 0:06')).toBeOnTheScreen();
@@ -177,16 +186,34 @@ describe('stopping', () => {
     const router = await openDrive();
     const { tripId } = app.services.recording.store.getState();
 
-    await pressButton('Stop');
-    await pressButton('End drive');
+    await pressControl('Stop');
+    await pressControl('End drive');
 
     expect(router.getPathnameWithParams()).toBe(`/trip/${tripId}?summary=1`);
+  });
+
+  test('a double tap on Record does not reach Stop', async () => {
+    await renderApp(app);
+
+    await doubleTap('Record', 'Stop');
+    await advanceTime(app, 1000);
+
+    expect(app.services.recording.store.getState().status).toBe('recording');
+  });
+
+  test('a trip without a frame says that it has no video', async () => {
+    await renderApp(app);
+    await pressControl('Record');
+
+    await pressControl('Stop');
+
+    expect(screen.getByText('No video from this drive')).toBeOnTheScreen();
   });
 
   test('ending a route that was not recorded returns to the Map', async () => {
     const router = await openDrive({ shouldRecord: false });
 
-    await pressButton('End route');
+    await pressControl('End route');
 
     expect(router.getPathname()).toBe('/');
   });
@@ -196,7 +223,7 @@ describe('recording', () => {
   test('can start during guidance', async () => {
     await openDrive({ shouldRecord: false });
 
-    await pressButton('Start recording');
+    await pressControl('Start recording');
     await advanceTime(app, 1000);
 
     expect(screen.getByText('REC 0:01')).toBeOnTheScreen();
@@ -205,7 +232,7 @@ describe('recording', () => {
   test('continues while a destination is chosen', async () => {
     await openDrive({ target: null });
 
-    await pressButton('Where to?');
+    await pressControl('Where to?');
 
     expect(screen.getByLabelText('Search places and addresses')).toBeOnTheScreen();
     expect(screen.getByText('REC 0:06')).toBeOnTheScreen();
@@ -226,7 +253,7 @@ describe('recording', () => {
   test('is labelled Cabin with the front camera', async () => {
     await openDrive();
 
-    await pressButton('Switch to the cabin camera');
+    await pressControl('Switch to the cabin camera');
 
     expect(screen.getByText('Cabin')).toBeOnTheScreen();
     expect(app.adapters.recorder.openClip?.options.camera).toBe('front');
@@ -235,7 +262,7 @@ describe('recording', () => {
   test('shows the microphone as on once audio is recorded', async () => {
     await openDrive();
 
-    await pressButton('Unmute microphone');
+    await pressControl('Unmute microphone');
     await advanceTime(app, 1000);
 
     expect(screen.getByText('Mic on')).toBeOnTheScreen();
@@ -244,11 +271,20 @@ describe('recording', () => {
   test('confirms a lock for a few seconds', async () => {
     await openDrive();
 
-    await pressButton('Lock clip');
+    await pressControl('Lock clip');
     expect(screen.getByText('Clip locked')).toBeOnTheScreen();
     await advanceTime(app, 6000);
 
     expect(screen.queryByText('Clip locked')).toBeNull();
+  });
+
+  test('announces a notice to screen readers', async () => {
+    await openDrive();
+    jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await pressControl('Lock clip');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Clip locked');
   });
 
   test('reports an impact', async () => {
@@ -279,6 +315,16 @@ describe('recording', () => {
 
     expect(screen.getByText('Phone storage is almost full')).toBeOnTheScreen();
   });
+
+  test('says on any other screen that it stopped', async () => {
+    await app.services.drive.startDrive({ target: null, shouldRecord: true });
+    await renderApp(app, '/routes');
+
+    app.adapters.files.setFreeBytes(0.5 * BYTES_PER_GB);
+    await advanceTime(app, 1000);
+
+    expect(screen.getByText(/Recording stopped with less than 1 GB free/)).toBeOnTheScreen();
+  });
 });
 
 describe('with locked clips that nearly fill the limit', () => {
@@ -287,7 +333,7 @@ describe('with locked clips that nearly fill the limit', () => {
     seedFootage(app.adapters, [{ startedAt: '2027-01-01T10:00:00Z', clips }]);
     await app.services.recording.recoverFootage();
     await openDrive();
-    await pressButton('Lock clip');
+    await pressControl('Lock clip');
     await advanceTime(app, 180_000);
   });
 

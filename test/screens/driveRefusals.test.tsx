@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { BYTES_PER_GB } from '../../src/utils/units';
 import { createTestServices, type TestApp } from '../fakes/createTestServices';
 import { seedFootage } from '../fakes/seedFootage';
-import { pressButton } from './interactions';
+import { pressControl } from './interactions';
 import { renderApp } from './renderApp';
 
 let app: TestApp;
@@ -13,7 +13,7 @@ beforeEach(async () => {
 
 async function pressRecord() {
   const router = await renderApp(app);
-  await pressButton('Record');
+  await pressControl('Record');
   return router;
 }
 
@@ -29,7 +29,7 @@ test('a denied camera blocks recording and leads to the phone settings', async (
   await pressRecord();
   expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
 
-  await pressButton('Open phone settings');
+  await pressControl('Open phone settings');
 
   expect(app.adapters.permissionGateway.settingsOpenCount).toBe(1);
 });
@@ -40,7 +40,7 @@ describe('when locked clips leave no room', () => {
   test('raising the limit starts the recording', async () => {
     const router = await pressRecord();
 
-    await pressButton('Raise limit to 40 GB');
+    await pressControl('Raise limit to 40 GB');
 
     expect(router.getPathname()).toBe('/drive');
   });
@@ -48,7 +48,7 @@ describe('when locked clips leave no room', () => {
   test('one clip can still be recorded', async () => {
     await pressRecord();
 
-    await pressButton('Record one clip');
+    await pressControl('Record one clip');
 
     expect(app.services.recording.store.getState().isStorageStopPending).toBe(true);
   });
@@ -56,7 +56,7 @@ describe('when locked clips leave no room', () => {
   test('Library can be opened to make room', async () => {
     const router = await pressRecord();
 
-    await pressButton('Open Library');
+    await pressControl('Open Library');
 
     expect(router.getPathname()).toBe('/library');
   });
@@ -70,7 +70,7 @@ describe('when the phone cannot hold the limit', () => {
   test('the largest limit that fits can be chosen', async () => {
     await pressRecord();
 
-    await pressButton('Use 10 GB and record');
+    await pressControl('Use 10 GB and record');
 
     expect(app.services.settings.store.getState().storageLimitGB).toBe(10);
   });
@@ -79,7 +79,7 @@ describe('when the phone cannot hold the limit', () => {
     await storeClip(11, false);
     const router = await pressRecord();
 
-    await pressButton('Choose a lower limit');
+    await pressControl('Choose a lower limit');
 
     expect(router.getPathname()).toBe('/settings');
     expect(app.services.storage.store.getState().usedBytes).toBe(11 * BYTES_PER_GB);

@@ -1,8 +1,5 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
-
 import { createTestServices, type TestApp } from '../fakes/createTestServices';
 import { seedFootage, type TripSeed } from '../fakes/seedFootage';
-import { runAndRender } from './renderApp';
 
 /** An ISO time in the test's time zone, on a day of the month that the fake clock starts in. */
 export function getLocalTime(day: number, hour: number, minute = 0) {
@@ -26,9 +23,4 @@ export async function createAppWithTrips(...tripSeeds: Partial<TripSeed>[]) {
 export async function startRecording({ adapters, services }: TestApp) {
   await services.drive.startDrive({ target: null, shouldRecord: true });
   await adapters.clock.advanceTime(2000);
-}
-
-/** Presses the last match, which is the one in an open dialog. */
-export function pressControl(label: string | RegExp) {
-  return runAndRender(() => fireEvent.press(screen.getAllByLabelText(label).at(-1)!));
 }

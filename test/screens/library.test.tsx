@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { createAppWithTrips, getLocalTime, pressControl, startRecording } from './footageScreens';
+import { createAppWithTrips, getLocalTime, startRecording } from './footageScreens';
+import { pressControl } from './interactions';
 import { renderApp, runAndRender } from './renderApp';
 
 const BRAKING_CLIP = { locked: true, events: [{ kind: 'hardBraking' as const, offsetS: 32 }] };
@@ -122,7 +123,7 @@ describe('Library', () => {
     await renderApp(app, '/library');
     fireEvent(screen.getByLabelText(/^Clip at/), 'longPress');
     await pressControl('Lock');
-    expect(screen.getByText('Couldn’t lock. Try again.')).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't lock. Try again.")).toBeOnTheScreen();
     expect(screen.getByText('1 selected')).toBeOnTheScreen();
   });
 });

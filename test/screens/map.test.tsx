@@ -4,7 +4,7 @@ import type { SearchResult } from '../../src/types/search';
 import { createTestServices, type TestApp, wireTestServices } from '../fakes/createTestServices';
 import { emitFix, getPosition, startSearchedDrive } from '../fakes/driving';
 import { buildTollRegion } from '../fakes/tollNetwork';
-import { advanceTime, getMapProps, pressButton } from './interactions';
+import { advanceTime, getMapProps, pressControl } from './interactions';
 import { FAKE_VIEWS, renderApp, runAndRender } from './renderApp';
 
 async function openMap(app: TestApp) {
@@ -25,12 +25,12 @@ async function typeQuery(app: TestApp, text: string) {
 }
 
 async function searchFor(app: TestApp, text: string) {
-  await pressButton('Where to?');
+  await pressControl('Where to?');
   await typeQuery(app, text);
 }
 
 async function searchChargers(app: TestApp) {
-  await pressButton('EV charging');
+  await pressControl('EV charging');
   await advanceTime(app, 0);
 }
 
@@ -51,7 +51,7 @@ describe('Map', () => {
     await app.services.permissions.refreshPermissions();
     await renderApp(app);
 
-    await pressButton('Open phone settings');
+    await pressControl('Open phone settings');
 
     expect(app.adapters.permissionGateway.settingsOpenCount).toBe(1);
   });
@@ -59,7 +59,7 @@ describe('Map', () => {
   test('offers to add a region outside every region', async () => {
     const router = await openMap(await createTestServices());
 
-    await pressButton('Add a region');
+    await pressControl('Add a region');
 
     expect(router.getPathname()).toBe('/regions');
   });
@@ -75,7 +75,7 @@ describe('Map', () => {
     await app.services.recording.startRecording();
     const router = await openMap(app);
 
-    await pressButton('Return to drive');
+    await pressControl('Return to drive');
 
     expect(router.getPathname()).toBe('/drive');
   });
@@ -95,7 +95,7 @@ describe('Map', () => {
     await app.services.startup.startApp();
     await renderApp(app);
 
-    await pressButton('Resume');
+    await pressControl('Resume');
 
     expect(app.services.guidance.store.getState().target?.name).toBe('Easton');
   });
@@ -115,7 +115,7 @@ describe('category search on a real region', () => {
     const { app } = await openMapWithRegion();
     app.services.search.addRecentSearch({ kind: 'text', query: 'Easton' });
     await searchChargers(app);
-    await pressButton('Clear search');
+    await pressControl('Clear search');
 
     const [, firstRecent] = within(screen.getByTestId('recent-searches')).getAllByRole('button');
     expect(firstRecent).toHaveAccessibleName('EV charging');
@@ -141,7 +141,7 @@ describe('category search on a real region', () => {
     await searchChargers(app);
     await runAndRender(() => getMapProps().onGestureEnd({ lat: 48, lon: 11.19 }));
 
-    await pressButton('Search this area');
+    await pressControl('Search this area');
     await advanceTime(app, 0);
 
     expect(screen.getByTestId('result')).toHaveTextContent(/Distant Charger/);
@@ -166,7 +166,7 @@ describe('in airplane mode', () => {
   test('recording works', async () => {
     const app = await openOfflineMap();
 
-    await pressButton('Record');
+    await pressControl('Record');
     await advanceTime(app, 3000);
 
     expect(screen.getByText('REC 0:03')).toBeOnTheScreen();
@@ -181,16 +181,16 @@ describe('text search', () => {
   });
 
   test('explains an empty list of recent searches', async () => {
-    await pressButton('Where to?');
+    await pressControl('Where to?');
 
     expect(screen.getByText('No recent searches')).toBeOnTheScreen();
   });
 
   test('clears the recent searches', async () => {
     await runAndRender(() => app.services.search.addRecentSearch({ kind: 'text', query: 'cafe' }));
-    await pressButton('Where to?');
+    await pressControl('Where to?');
 
-    await pressButton('Clear');
+    await pressControl('Clear');
 
     expect(screen.queryByText('cafe')).toBeNull();
   });
@@ -199,7 +199,7 @@ describe('text search', () => {
     await searchFor(app, 'caf');
     await typeQuery(app, 'cafe');
 
-    await pressButton(/Café Marina/);
+    await pressControl(/Café Marina/);
 
     expect(app.services.search.store.getState().recentSearches).toMatchObject([{ query: 'cafe' }]);
   });
@@ -224,7 +224,7 @@ describe('text search', () => {
     await advanceTime(app, 10_000);
     app.placeSearch.failure = null;
 
-    await pressButton('Retry');
+    await pressControl('Retry');
     await advanceTime(app, 0);
 
     expect(screen.getByText('Café Marina')).toBeOnTheScreen();

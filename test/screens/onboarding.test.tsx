@@ -1,9 +1,9 @@
 import { screen } from 'expo-router/testing-library';
 
-import type { TestApp } from '../fakes/createTestServices';
 import { createPermissionState } from '../fakes/FakePermissionGateway';
 import type { TripSeed } from '../fakes/seedFootage';
-import { createAppWithTrips, pressControl, startRecording } from './footageScreens';
+import { createAppWithTrips, startRecording } from './footageScreens';
+import { doubleTap, pressControl } from './interactions';
 import { renderApp, runAndRender } from './renderApp';
 import type { PermissionState } from '../../src/types/permissions';
 
@@ -19,12 +19,8 @@ async function openOnboarding(
   return { ...app, gateway, router: await renderApp(app, '/onboarding') };
 }
 
-/** Presses each control a second after the last, which is no double tap. */
-async function pressInTurn(app: TestApp, ...labels: string[]) {
-  for (const label of labels) {
-    await pressControl(label);
-    await runAndRender(() => app.adapters.clock.advanceTime(1000));
-  }
+async function pressInTurn(...labels: string[]) {
+  for (const label of labels) await pressControl(label);
 }
 
 describe('Onboarding', () => {
@@ -36,9 +32,9 @@ describe('Onboarding', () => {
 
   test('requests only the permissions that the page explains, in order', async () => {
     const app = await openOnboarding();
-    await pressInTurn(app, 'Continue');
+    await pressControl('Continue');
     expect(app.gateway.requestedNames.splice(0)).toEqual(['camera', 'microphone', 'location']);
-    await pressInTurn(app, 'Continue');
+    await pressControl('Continue');
     expect(app.gateway.requestedNames).toEqual(['backgroundLocation', 'notifications', 'photos']);
   });
 
@@ -52,28 +48,29 @@ describe('Onboarding', () => {
     const { gateway } = await openOnboarding();
     gateway.promptAnswer = 'blocked';
     await pressControl('Allow Location');
-    expect(screen.getByText('Off: no directions, and no speed on your video')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Off or approximate: no directions, and no speed on your video'),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText('Allow Location in phone settings')).toBeOnTheScreen();
   });
 
   test('does not request "Always" after location was denied', async () => {
     const app = await openOnboarding({ location: 'blocked' });
-    await pressInTurn(app, 'Continue', 'Continue');
+    await pressInTurn('Continue', 'Continue');
     expect(app.gateway.requestedNames).not.toContain('backgroundLocation');
   });
 
   test('says that an iPhone does not record in the background, also after a double tap', async () => {
     await openOnboarding();
-    await pressControl('Continue');
-    await pressControl('Continue');
-    expect(screen.getByText(/An iPhone can’t record in the background/)).toBeOnTheScreen();
+    await doubleTap('Continue');
+    expect(screen.getByText(/An iPhone can't record in the background/)).toBeOnTheScreen();
   });
 
   test('ends with the viewfinder and leads to the Map', async () => {
     const app = await openOnboarding();
-    await pressInTurn(app, 'Continue', 'Not now');
+    await pressInTurn('Continue', 'Not now');
     expect(screen.getByTestId('viewfinder')).toBeOnTheScreen();
-    await pressInTurn(app, 'Get started');
+    await pressControl('Get started');
     expect(app.router.getPathname()).toBe('/');
   });
 });
@@ -93,14 +90,14 @@ describe('camera blocker', () => {
   });
 
   test('leads to existing clips', async () => {
-    const app = await openOnboarding({ camera: 'blocked' }, [{}]);
-    await pressInTurn(app, 'Continue', 'View my clips');
+    await openOnboarding({ camera: 'blocked' }, [{}]);
+    await pressInTurn('Continue', 'View my clips');
     expect(screen.getByLabelText(/^Clip at 14:09/)).toBeOnTheScreen();
   });
 
   test('can be passed, with no viewfinder', async () => {
     const app = await openOnboarding({ camera: 'blocked' });
-    await pressInTurn(app, 'Continue', 'Continue without camera', 'Continue');
+    await pressInTurn('Continue', 'Continue without camera', 'Continue');
     expect(app.router.getPathname()).toBe('/');
   });
 });

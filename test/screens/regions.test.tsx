@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { createTestServices, type TestApp } from '../fakes/createTestServices';
 import {
@@ -7,6 +7,7 @@ import {
   toExternalFile,
 } from '../fixtures/regions/regionFiles';
 import { TOWN_CENTER } from '../fixtures/regions/townElements';
+import { pressControl } from './interactions';
 import { renderApp, runAndRender } from './renderApp';
 
 let townBytes: Uint8Array;
@@ -23,13 +24,9 @@ async function renderRegions(...bundledFiles: Uint8Array[]) {
   return app;
 }
 
-function pressButton(name: string) {
-  return runAndRender(() => void fireEvent.press(screen.getByRole('button', { name })));
-}
-
 function importFile(app: TestApp, file = toExternalFile(townBytes)) {
   app.adapters.filePicker.nextFile = file;
-  return pressButton('Import a region');
+  return pressControl('Import a region');
 }
 
 describe('the list', () => {
@@ -146,14 +143,14 @@ describe('removing', () => {
   async function requestRemoval() {
     const app = await renderRegions();
     await importFile(app);
-    await pressButton('Remove Milltown');
+    await pressControl('Remove Milltown');
     return app;
   }
 
   it('removes the region after confirmation', async () => {
     await requestRemoval();
 
-    await pressButton('Remove');
+    await pressControl('Remove');
 
     expect(screen.getByText('No regions yet')).toBeOnTheScreen();
   });
@@ -161,7 +158,7 @@ describe('removing', () => {
   it('keeps the region when cancelled', async () => {
     await requestRemoval();
 
-    await pressButton('Cancel');
+    await pressControl('Cancel');
 
     expect(screen.getByText('Milltown')).toBeOnTheScreen();
   });
@@ -170,7 +167,7 @@ describe('removing', () => {
     const app = await requestRemoval();
     app.adapters.regionFiles.isWriteFailing = true;
 
-    await pressButton('Remove');
+    await pressControl('Remove');
 
     expect(screen.getByText(/Couldn't remove the region/)).toBeOnTheScreen();
   });

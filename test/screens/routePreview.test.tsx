@@ -3,7 +3,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { createTestServices, type TestApp } from '../fakes/createTestServices';
 import { DESTINATION, emitFix } from '../fakes/driving';
 import { buildTollRegion } from '../fakes/tollNetwork';
-import { advanceTime, getMapProps, pressButton } from './interactions';
+import { advanceTime, getMapProps, pressControl } from './interactions';
 import { renderApp, runAndRender } from './renderApp';
 
 async function openPreview(app: TestApp) {
@@ -55,7 +55,7 @@ test('Start guides along the chosen alternative and records', async () => {
   await openPreview(app);
   await runAndRender(() => fireEvent.press(screen.getByRole('radio', { name: /Coast Road/ })));
 
-  await pressButton('Start');
+  await pressControl('Start');
   await advanceTime(app, 1000);
 
   expect(screen.getByTestId('maneuver-banner')).toHaveTextContent(/Coast Road/);
@@ -65,7 +65,7 @@ test('Start guides along the chosen alternative and records', async () => {
 test('Navigate only opens Drive without recording', async () => {
   const router = await openPreview(app);
 
-  await pressButton('Navigate only');
+  await pressControl('Navigate only');
 
   expect(router.getPathname()).toBe('/drive');
   expect(app.adapters.recorder.openClip).toBeNull();
@@ -74,7 +74,7 @@ test('Navigate only opens Drive without recording', async () => {
 test('going back closes the shared preview', async () => {
   await openPreview(app);
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(app.services.routePreview.store.getState().status).toBe('idle');
 });
@@ -111,7 +111,7 @@ test('a 10 s timeout offers a retry', async () => {
   expect(screen.getByText("Couldn't load route — retry")).toBeOnTheScreen();
   app.directions.failure = null;
 
-  await pressButton('Retry');
+  await pressControl('Retry');
 
   expect(screen.getAllByRole('radio')).toHaveLength(3);
 });
@@ -156,5 +156,14 @@ test('it says why there are no directions without location', async () => {
 
   await openPreview(app);
 
-  expect(screen.getByText('Location access is off')).toBeOnTheScreen();
+  expect(screen.getByText('Precise location is off')).toBeOnTheScreen();
+});
+
+test('Navigate only is not offered while recording, which it would not stop', async () => {
+  await app.services.recording.startRecording();
+
+  await openPreview(app);
+
+  expect(screen.getByLabelText('Start')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Navigate only')).toBeNull();
 });

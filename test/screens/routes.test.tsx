@@ -11,18 +11,15 @@ import {
   formatTrack,
   readFixture,
 } from '../fixtures/routes/routeFiles';
+import { pressControl } from './interactions';
 import { renderApp, runAndRender } from './renderApp';
 
 const TRACK_FILE = createFile('track.gpx', readFixture('track.gpx'));
 const TRACK_NAME = 'Größer & höher';
 
-function pressButton(name) {
-  return runAndRender(() => fireEvent.press(screen.getByRole('button', { name })));
-}
-
 async function pickFile(app, file) {
   app.adapters.filePicker.nextFile = file;
-  await pressButton('Import');
+  await pressControl('Import');
 }
 
 async function renderList(...files) {
@@ -35,7 +32,7 @@ async function renderList(...files) {
 
 async function renderDetail(file = TRACK_FILE) {
   const app = await renderList(file);
-  await pressButton(/points$/);
+  await pressControl(/points$/);
   return app;
 }
 
@@ -61,7 +58,7 @@ describe('Routes', () => {
     expect(screen.getByRole('progressbar', { name: 'Importing route' })).toBeOnTheScreen();
     expect(screen.getByText('track.gpx')).toBeOnTheScreen();
 
-    await pressButton('Cancel import');
+    await pressControl('Cancel import');
     expect(screen.queryByRole('progressbar')).toBeNull();
     expect(screen.getByRole('button', { name: 'Import' })).toBeEnabled();
   });
@@ -86,7 +83,7 @@ describe('Routes', () => {
     const app = await renderList();
     await pickFile(app, createFile('a.gpx', ''));
     app.adapters.filePicker.nextFile = TRACK_FILE;
-    await pressButton('Choose another file');
+    await pressControl('Choose another file');
     expect(screen.queryByText("Couldn't read this file")).toBeNull();
     expect(screen.getByText(TRACK_NAME)).toBeOnTheScreen();
   });
@@ -168,23 +165,23 @@ describe('route detail', () => {
 
   it('leads from an unknown id to the list', async () => {
     await renderApp(await createTestServices(), '/route/unknown');
-    await pressButton('Show my routes');
+    await pressControl('Show my routes');
     expect(screen).toHavePathname('/routes');
   });
 });
 
 describe('renaming and deleting', () => {
   async function enterName(name) {
-    await pressButton('Rename route');
+    await pressControl('Rename route');
     fireEvent.changeText(screen.getByLabelText('Name'), name);
-    await pressButton('Save');
+    await pressControl('Save');
   }
 
   it('shows the new name on the route and in the list', async () => {
     await renderDetail();
     await enterName('Перевал');
     expect(screen.getByRole('heading', { name: 'Перевал' })).toBeOnTheScreen();
-    await pressButton('Back');
+    await pressControl('Back');
     expect(screen.getByRole('button', { name: /^Перевал,/ })).toBeOnTheScreen();
   });
 
@@ -204,16 +201,16 @@ describe('renaming and deleting', () => {
 
   it('returns to the list without the route after a confirmed deletion', async () => {
     await renderDetail();
-    await pressButton('Delete route');
-    await pressButton('Delete');
+    await pressControl('Delete route');
+    await pressControl('Delete');
     expect(screen).toHavePathname('/routes');
     expect(screen.queryByText(TRACK_NAME)).toBeNull();
   });
 
   it('keeps the route when the deletion is cancelled', async () => {
     const app = await renderDetail();
-    await pressButton('Delete route');
-    await pressButton('Cancel');
+    await pressControl('Delete route');
+    await pressControl('Cancel');
     expect(app.services.routes.store.getState().routes).toHaveLength(1);
   });
 });
@@ -235,7 +232,7 @@ describe('starting a drive', () => {
     ['Navigate only', false],
   ])('%s opens Drive with the whole route', async (label, shouldRecord) => {
     const startDrive = await renderDetailAt(AT_START);
-    await pressButton(label);
+    await pressControl(label);
     const [request] = startDrive.mock.lastCall;
     expect(request).toMatchObject({ shouldRecord, target: { kind: 'track', isReversed: false } });
     expect(request.target.route.segments.flat()).toHaveLength(5);
@@ -245,7 +242,7 @@ describe('starting a drive', () => {
   it('follows in reverse', async () => {
     const startDrive = await renderDetailAt(AT_START);
     await runAndRender(() => fireEvent.press(screen.getByRole('switch')));
-    await pressButton('Follow');
+    await pressControl('Follow');
     expect(startDrive.mock.lastCall[0].target.isReversed).toBe(true);
   });
 
@@ -254,9 +251,9 @@ describe('starting a drive', () => {
     ['Nearest point · 7.6 km', 'nearest'],
   ])('offers "%s" from far away', async (label, joinAt) => {
     const startDrive = await renderDetailAt(FAR_AWAY);
-    await pressButton('Follow');
+    await pressControl('Follow');
     expect(startDrive).not.toHaveBeenCalled();
-    await pressButton(label);
+    await pressControl(label);
     expect(startDrive.mock.lastCall[0].target.joinAt).toBe(joinAt);
   });
 });

@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { createAppWithTrips, getLocalTime, pressControl } from './footageScreens';
+import { createAppWithTrips, getLocalTime } from './footageScreens';
+import { pressControl } from './interactions';
 import { renderApp, runAndRender } from './renderApp';
 import type { PermissionName, PermissionStatus } from '../../src/types/permissions';
 import { BYTES_PER_GB } from '../../src/utils/units';
@@ -47,14 +48,14 @@ describe('options', () => {
     await pressControl('Front');
     expect(screen.getByLabelText('4K')).toBeDisabled();
     expect(screen.getByLabelText('1080p')).toBeChecked();
-    expect(screen.getByText('The front camera can’t record in 4K.')).toBeOnTheScreen();
+    expect(screen.getByText("The front camera can't record in 4K.")).toBeOnTheScreen();
   });
 
   test('disables an unsupported frame rate', async () => {
     await openSettings();
     await pressControl('Front');
     expect(screen.getByLabelText('60')).toBeDisabled();
-    expect(screen.getByText('The front camera can’t record 1080p at 60 fps.')).toBeOnTheScreen();
+    expect(screen.getByText("The front camera can't record 1080p at 60 fps.")).toBeOnTheScreen();
   });
 
   test('requests the microphone when sound is turned on', async () => {
@@ -84,9 +85,9 @@ describe('options', () => {
     const { adapters } = await openSettings();
     jest.spyOn(adapters.keyValueStore, 'setItem').mockRejectedValueOnce(new Error('disk full'));
     await pressControl('mph');
-    expect(screen.getByText('Couldn’t save your settings')).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't save your settings")).toBeOnTheScreen();
     await pressControl('Retry');
-    expect(screen.queryByText('Couldn’t save your settings')).toBeNull();
+    expect(screen.queryByText("Couldn't save your settings")).toBeNull();
   });
 });
 

@@ -1,7 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import type { TripSeed } from '../fakes/seedFootage';
-import { createAppWithTrips, pressControl } from './footageScreens';
+import { createAppWithTrips } from './footageScreens';
+import { pressControl } from './interactions';
 import { renderApp, runAndRender } from './renderApp';
 
 const IMPACT_CLIP = { events: [{ kind: 'impact' as const, offsetS: 2 }] };

@@ -57,7 +57,7 @@ test('Settings and its pages', async ({ page }) => {
   await captureState(page, 'settings-lowering-limit');
   await pressButton(page, 'Cancel');
   await chooseOption(page, 'Front');
-  await expect(page.getByText(/can’t record in 4K/)).toBeVisible();
+  await expect(page.getByText(/can't record in 4K/)).toBeVisible();
   await captureState(page, 'settings-unsupported-resolution');
   await scrollToText(page, 'Impact detection');
   await captureMainScreen(page, 'settings-navigation');

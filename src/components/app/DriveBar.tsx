@@ -8,7 +8,7 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { useOpenDrive } from '../../hooks/useDriveNavigation';
 import { strings } from '../../i18n';
 import { spacing } from '../../theme';
-import { RecordingPill } from '../drive/RecordingPill';
+import { RecordingPill, useRecordingStatusText } from '../drive/RecordingPill';
 import { Icon, Text, Touchable } from '../ui';
 
 /** Shows the running drive on every other screen and leads back to it. */
@@ -21,6 +21,7 @@ export function DriveBar({ bottomInset = 0 }: { bottomInset?: number }): ReactEl
   return (
     <Touchable
       label={strings.drive.returnToDrive}
+      aria-valuetext={useRecordingStatusText()}
       onPress={useOpenDrive()}
       style={[
         styles.bar,

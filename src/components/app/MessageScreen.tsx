@@ -1,17 +1,18 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyState, Screen } from '../ui';
+import { MessageView, Screen, StackHeader } from '../ui';
+
+interface MessageScreenProps extends ComponentProps<typeof MessageView> {
+  /** Adds a header with a back button. */
+  headerTitle?: string;
+}
 
 /** A whole screen for one message and its way out. */
-export function MessageScreen(props: ComponentProps<typeof EmptyState>): ReactElement {
+export function MessageScreen({ headerTitle, ...message }: MessageScreenProps): ReactElement {
   return (
     <Screen>
-      <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState {...props} />
-      </ScrollView>
+      {headerTitle !== undefined && <StackHeader title={headerTitle} />}
+      <MessageView {...message} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

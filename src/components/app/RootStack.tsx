@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useTheme } from '../../contexts/ThemeContext';
 import { useDriveNavigation } from '../../hooks/useDriveNavigation';
+import { useRecordingToasts } from '../../hooks/useRecordingToasts';
 import { StartDriveProvider } from '../drive/StartDriveProvider';
 import { DriveBarLayout } from './DriveBarLayout';
 
@@ -13,6 +14,7 @@ export function RootStack(): ReactElement {
   const { colors, scheme } = useTheme();
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   useDriveNavigation();
+  useRecordingToasts();
   return (
     <ThemeProvider
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}

@@ -32,7 +32,7 @@ export function ClipProblemView({
   const { recording } = useServices();
   const openDrive = useOpenDrive();
   const buttons: Partial<Record<PlaybackProblem, ReactElement>> = {
-    stillRecording: <Button label={strings.clip.openDrive} onPress={openDrive} />,
+    stillRecording: <Button label={strings.drive.returnToDrive} onPress={openDrive} />,
     microphoneInUse: (
       <Button label={strings.clip.muteAndPlay} onPress={() => recording.setAudioOn(false)} />
     ),

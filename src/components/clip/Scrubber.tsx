@@ -62,7 +62,8 @@ export function Scrubber({ playback, samples, events, durationS }: ScrubberProps
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          // iOS derives no adjustable trait from `role="slider"`.
+          accessibilityRole="adjustable"
           aria-label={strings.clip.scrubber}
           aria-valuemin={0}
           aria-valuemax={Math.round(durationS)}

@@ -26,6 +26,7 @@ export function Transport({ openPrevious, openNext, children }: TransportProps):
     <View style={styles.row}>
       <IconButton
         variant="plain"
+        isRepeatable
         icon="play-skip-back"
         label={strings.clip.previous}
         isDisabled={!openPrevious}
@@ -34,6 +35,7 @@ export function Transport({ openPrevious, openNext, children }: TransportProps):
       {children}
       <IconButton
         variant="plain"
+        isRepeatable
         icon="play-skip-forward"
         label={strings.clip.next}
         isDisabled={!openNext}
@@ -50,6 +52,7 @@ export function PlaybackButtons({ playback }: { playback: PlaybackController }):
     <>
       <IconButton
         variant="plain"
+        isRepeatable
         icon="play-back"
         label={strings.clip.skipBack(SKIP_S)}
         isDisabled={!isReady}
@@ -65,6 +68,7 @@ export function PlaybackButtons({ playback }: { playback: PlaybackController }):
       />
       <IconButton
         variant="plain"
+        isRepeatable
         icon="play-forward"
         label={strings.clip.skipForward(SKIP_S)}
         isDisabled={!isReady}

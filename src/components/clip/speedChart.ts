@@ -1,5 +1,6 @@
 import type { TimedSample } from '../../utils/clipFigures';
 import { MAX_FIX_AGE_MS } from '../../utils/overlay';
+import { formatPath, type SvgPoint } from '../routes/svgGeometry';
 
 export const CHART_HEIGHT = 52;
 const CHART_TOP = 8;
@@ -8,16 +9,11 @@ const CHART_BOTTOM = CHART_HEIGHT - 7;
 const MIN_SCALE_MPS = 10;
 const MAX_SAMPLE_INTERVAL_S = MAX_FIX_AGE_MS / 1000;
 
-export interface ChartPoint {
-  x: number;
-  y: number;
-}
-
-export interface SpeedChart {
+interface SpeedChart {
   linePath: string;
   areaPath: string;
   /** The point on the line at `offsetS`, or on the baseline where there is no speed. */
-  getPoint: (offsetS: number) => ChartPoint;
+  getPoint: (offsetS: number) => SvgPoint;
 }
 
 interface SpeedSample {
@@ -36,10 +32,6 @@ function splitAtGaps(samples: SpeedSample[]): SpeedSample[][] {
   return runs;
 }
 
-function formatPath(points: ChartPoint[]): string {
-  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
-}
-
 export function createSpeedChart(
   samples: Pick<TimedSample, 'offsetS' | 'speedMps'>[],
   durationS: number,
@@ -47,12 +39,12 @@ export function createSpeedChart(
 ): SpeedChart {
   const speeds = samples.filter((sample): sample is SpeedSample => sample.speedMps !== null);
   const scaleMps = speeds.reduce((max, { speedMps }) => Math.max(max, speedMps), MIN_SCALE_MPS);
-  const toPoint = ({ offsetS, speedMps }: SpeedSample): ChartPoint => ({
+  const toPoint = ({ offsetS, speedMps }: SpeedSample): SvgPoint => ({
     x: getFraction(offsetS, durationS) * width,
     y: CHART_BOTTOM - (speedMps / scaleMps) * (CHART_BOTTOM - CHART_TOP),
   });
   const runs = splitAtGaps(speeds).map((run) => run.map(toPoint));
-  const closeRun = (run: ChartPoint[]): string =>
+  const closeRun = (run: SvgPoint[]): string =>
     `${formatPath(run)}V${CHART_HEIGHT}H${run[0].x.toFixed(1)}Z`;
   return {
     linePath: runs.map(formatPath).join(''),

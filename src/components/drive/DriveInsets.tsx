@@ -7,7 +7,7 @@ import { Touchable, useSurfaceStyles } from '../ui';
 import { DriveCamera } from './DriveCamera';
 import { DriveMap } from './DriveMap';
 import { LiveOverlay } from './LiveOverlay';
-import { RecordingPill } from './RecordingPill';
+import { RecordingPill, useRecordingStatusText } from './RecordingPill';
 
 interface InsetProps {
   isCompact: boolean;
@@ -17,7 +17,12 @@ interface InsetProps {
 export function CameraInset({ isCompact, onPress }: InsetProps): ReactElement {
   const { floating } = useSurfaceStyles();
   return (
-    <Touchable label={strings.drive.showCamera} onPress={onPress} style={[styles.inset, floating]}>
+    <Touchable
+      label={strings.drive.showCamera}
+      aria-valuetext={useRecordingStatusText()}
+      onPress={onPress}
+      style={[styles.inset, floating]}
+    >
       <View style={[styles.picture, isCompact && styles.compactPicture]}>
         <DriveCamera />
         <RecordingPill />

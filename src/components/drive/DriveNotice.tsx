@@ -7,6 +7,7 @@ import { useOpenTab } from '../../hooks/useOpenTab';
 import { strings } from '../../i18n';
 import type { RecordingNoticeKind } from '../../types/recording';
 import { Banner, type IconName } from '../ui';
+import { LocationBanner } from './LocationBanner';
 
 const NOTICE_DURATION_MS = 6000;
 
@@ -25,8 +26,8 @@ const NOTICE_STYLES: Record<RecordingNoticeKind, { icon: IconName; isPersistent:
   deviceFull: { icon: 'server', isPersistent: true },
 };
 
-/** The most urgent message about the recording. */
-export function DriveNotice(): ReactElement | null {
+/** The most urgent message about the drive. */
+export function DriveNotice({ isGuiding }: { isGuiding: boolean }): ReactElement | null {
   const { clock, recording } = useServices();
   const openTab = useOpenTab();
   const { notice, interruptionReason, isStorageStopPending } = useStore(
@@ -58,7 +59,7 @@ export function DriveNotice(): ReactElement | null {
       <Banner icon="server" {...strings.recording.storageStopPending} action={action} isFloating />
     );
   }
-  if (!notice) return null;
+  if (!notice) return isGuiding ? <LocationBanner /> : null;
   return (
     <Banner
       icon={NOTICE_STYLES[notice.kind].icon}

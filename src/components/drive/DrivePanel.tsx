@@ -70,11 +70,12 @@ export function BottomPanel({
 /** The controls beside the map or camera, in landscape. */
 export function SidePanel({ layout: { hasOpenTrip } }: { layout: DriveLayout }): ReactElement {
   const { colors } = useTheme();
-  const paddingRight = Math.max(useSafeAreaInsets().right, spacing.md);
+  const insets = useSafeAreaInsets();
+  const padding = { paddingTop: insets.top, paddingRight: Math.max(insets.right, spacing.md) };
   return (
     <ScrollView
       style={[styles.sidePanel, { backgroundColor: colors.surface }]}
-      contentContainerStyle={[styles.sideContent, { paddingRight }]}
+      contentContainerStyle={[styles.sideContent, padding]}
     >
       {hasOpenTrip ? <RecordingControls isVertical /> : <StartRecordingButton isRound />}
     </ScrollView>

@@ -36,7 +36,7 @@ export function DriveStage({ layout }: { layout: DriveLayout }): ReactElement {
   );
   const notice = (
     <View onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}>
-      <DriveNotice />
+      <DriveNotice isGuiding={layout.isGuiding} />
     </View>
   );
   const hudMargins = {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useManeuverBanner } from '../../hooks/useManeuverBanner';
 import { strings } from '../../i18n';
 import { radius, spacing } from '../../theme';
@@ -31,6 +32,7 @@ function SymbolIcon({ symbol, size }: { symbol: BannerSymbol; size: number }): R
 export function ManeuverBanner({ isCompact }: { isCompact: boolean }): ReactElement {
   const { colors } = useTheme();
   const { symbol, headline, detail, warning, followingManeuver } = useManeuverBanner();
+  useAnnouncement(warning);
   const symbolSize = isCompact ? 48 : 64;
   const action = symbol.kind === 'maneuver' ? describeManeuver(symbol.maneuver) : null;
   const headlineText = typeof headline === 'string' ? headline : joinQuantity(headline);

@@ -27,3 +27,9 @@ export function RecordingPill(): ReactElement {
     </Pill>
   );
 }
+
+/** The status without the timer, for a control whose label hides the pill from screen readers. */
+export function useRecordingStatusText(): string {
+  const status = useStore(useServices().recording.store, (state) => state.status);
+  return status === 'recording' ? strings.library.recordingNow : text[status];
+}

@@ -11,21 +11,20 @@ import { Icon, type IconName, Text, Touchable, useSurfaceStyles } from '../ui';
 interface IconDiscProps {
   icon: IconName;
   size: number;
-  isWarning?: boolean;
 }
 
-function IconDisc({ icon, size, isWarning = false }: IconDiscProps): ReactElement {
+function IconDisc({ icon, size }: IconDiscProps): ReactElement {
   const { colors } = useTheme();
   const discStyle = {
     width: size,
     height: size,
-    backgroundColor: isWarning ? colors.warningOnVideo : colors.primary,
+    backgroundColor: colors.primary,
     borderColor: colors.onPrimary,
     boxShadow: `0 2px 6px ${colors.shadow}`,
   };
   return (
     <View style={[styles.centered, styles.disc, discStyle]}>
-      <Icon name={icon} size={size / 2} color={isWarning ? 'onWarning' : 'onPrimary'} />
+      <Icon name={icon} size={size / 2} color="onPrimary" />
     </View>
   );
 }
@@ -71,8 +70,6 @@ function describePin(pin: MapPin): { label: string; shape: ReactElement } {
       return { label: strings.map.start, shape: <StartDot /> };
     case 'destination':
       return { label: strings.map.destination, shape: <IconDisc icon="flag" size={28} /> };
-    case 'event':
-      return { label: strings.map.event, shape: <IconDisc icon="warning" size={24} isWarning /> };
   }
 }
 

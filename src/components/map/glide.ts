@@ -2,7 +2,7 @@ import type { LatLon } from '../../types/geo';
 import { getDistanceM } from '../../utils/geo';
 
 /** The interval between GPS fixes, so that one glide ends as the next begins. */
-export const GLIDE_DURATION_MS = 1000;
+const GLIDE_DURATION_MS = 1000;
 
 const MAX_GLIDE_DISTANCE_M = 1000;
 

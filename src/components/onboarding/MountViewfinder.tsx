@@ -12,7 +12,7 @@ import { useIsLandscape } from '../../hooks/useIsLandscape';
 import { strings } from '../../i18n';
 import { radius, spacing } from '../../theme';
 import { CAMERAS } from '../../types/settings';
-import { Button, EmptyState, SegmentedControl, Text } from '../ui';
+import { Button, MessageView, SegmentedControl, Text } from '../ui';
 import { CameraBlocker } from './CameraBlocker';
 
 const CAMERA_OPTIONS = CAMERAS.map((value) => ({ value, label: strings.settings.cameras[value] }));
@@ -24,25 +24,22 @@ interface MountViewfinderProps {
 
 /** The camera's picture with aiming guides. The recorder has the camera to itself during a drive. */
 export function MountViewfinder({ doneLabel, onDone }: MountViewfinderProps): ReactElement {
-  const { permissions, recording, settings } = useServices();
+  const { permissions, settings } = useServices();
   const { Viewfinder } = useViews();
   const { colors } = useTheme();
   const openDrive = useOpenDrive();
   const isFocused = useIsFocused();
   const isLandscape = useIsLandscape();
   const isDriving = useIsDriveActive();
-  const isRecorderBusy = useStore(recording.store, (state) => state.status !== 'idle');
   const hasCamera = useStore(permissions.store, (state) => state.camera === 'granted');
   const [camera, setCamera] = useState(settings.store.getState().defaultCamera);
   const text = strings.onboarding.viewfinder;
 
-  if (isDriving || isRecorderBusy) {
+  if (isDriving) {
     return (
-      <ScrollView contentContainerStyle={styles.notice}>
-        <EmptyState icon="videocam" {...text.busy}>
-          <Button label={strings.clip.openDrive} onPress={openDrive} />
-        </EmptyState>
-      </ScrollView>
+      <MessageView icon="videocam" {...text.busy}>
+        <Button label={strings.drive.returnToDrive} onPress={openDrive} />
+      </MessageView>
     );
   }
   if (!hasCamera) return <CameraBlocker />;
@@ -91,7 +88,6 @@ function AimingGuides(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: { flexGrow: 1 },
   content: { flex: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   row: { flexDirection: 'row' },
   frame: { flex: 1, minHeight: 160, borderRadius: radius.sheet, overflow: 'hidden' },

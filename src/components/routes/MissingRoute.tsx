@@ -1,25 +1,16 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { strings } from '../../i18n';
-import { Button, EmptyState, Screen, StackHeader } from '../ui';
+import { MessageScreen } from '../app/MessageScreen';
+import { Button } from '../ui';
 
 export function MissingRoute(): ReactElement {
   const router = useRouter();
   const { header, title, detail, action } = strings.routes.missing;
   return (
-    <Screen>
-      <StackHeader title={header} />
-      <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState icon="help" title={title} detail={detail}>
-          <Button label={action} onPress={() => router.dismissTo('/routes')} />
-        </EmptyState>
-      </ScrollView>
-    </Screen>
+    <MessageScreen headerTitle={header} icon="help" title={title} detail={detail}>
+      <Button label={action} onPress={() => router.dismissTo('/routes')} />
+    </MessageScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

@@ -3,7 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useFollowRoute } from '../../hooks/useFollowRoute';
 import type { RouteDetailModel } from '../../hooks/useRouteDetail';
 import { strings } from '../../i18n';
-import { Button, ButtonRow, Dialog, IconButton, MapPanelLayout, SwitchRow } from '../ui';
+import { StartButtons } from '../drive/StartButtons';
+import { Dialog, IconButton, MapPanelLayout, SwitchRow } from '../ui';
 import { JoinRouteDialog } from './JoinRouteDialog';
 import { RenameRouteDialog } from './RenameRouteDialog';
 import { RouteFacts } from './RouteFacts';
@@ -11,7 +12,7 @@ import { RouteMap } from './RouteMap';
 
 export function RouteDetailView({ model }: { model: RouteDetailModel }): ReactElement {
   const { route, isReversed, setIsReversed, renameRoute, deleteRoute } = model;
-  const { followRoute, isStarting, joinQuestion } = useFollowRoute(model);
+  const { followRoute, joinQuestion } = useFollowRoute(model);
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
   const { detail, rename, deletion } = strings.routes;
   const closeDialog = (): void => setDialog(null);
@@ -37,28 +38,12 @@ export function RouteDetailView({ model }: { model: RouteDetailModel }): ReactEl
       />
     </>
   );
-  const footer = (
-    <ButtonRow>
-      <Button
-        label={detail.navigateOnly}
-        variant="secondary"
-        isDisabled={isStarting}
-        onPress={() => followRoute({ shouldRecord: false })}
-      />
-      <Button
-        label={detail.follow}
-        icon="videocam"
-        isBusy={isStarting}
-        onPress={() => followRoute({ shouldRecord: true })}
-      />
-    </ButtonRow>
-  );
   return (
     <>
       <MapPanelLayout
         map={<RouteMap segments={route.displaySegments} bounds={route.bounds} />}
         mapActions={mapActions}
-        footer={footer}
+        footer={<StartButtons label={detail.follow} onStart={followRoute} />}
       >
         <RouteFacts route={route} />
         <SwitchRow label={detail.reverse} isOn={isReversed} onChange={setIsReversed} />

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+// On Android, React Native's own ScrollView loses horizontal drags to the bottom sheet.
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { strings } from '../../i18n';
 import { spacing } from '../../theme';

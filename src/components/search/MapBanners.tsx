@@ -8,6 +8,7 @@ import { useLocationAccess } from '../../hooks/useLocationAccess';
 import { useRegionCoverage } from '../../hooks/useRegionCoverage';
 import { useStartDrive } from '../../hooks/useStartDrive';
 import { strings } from '../../i18n';
+import { LocationBanner } from '../drive/LocationBanner';
 import { Pill } from '../drive/Pill';
 import { Banner } from '../ui';
 
@@ -37,7 +38,7 @@ export function MapStatusBanner(): ReactElement | null {
   const { guidance } = useServices();
   const router = useRouter();
   const { startDrive } = useStartDrive();
-  const { isGranted, grantAction } = useLocationAccess();
+  const { isGranted } = useLocationAccess();
   const coverage = useRegionCoverage();
   const resumeOffer = useStore(guidance.store, (state) => state.resumeOffer);
 
@@ -61,11 +62,7 @@ export function MapStatusBanner(): ReactElement | null {
       />
     );
   }
-  if (!isGranted) {
-    return (
-      <Banner icon="navigate" {...strings.drive.locationDenied} action={grantAction} isFloating />
-    );
-  }
+  if (!isGranted) return <LocationBanner />;
   if (coverage === 'unknown') {
     return (
       <View role="status" style={styles.centered}>

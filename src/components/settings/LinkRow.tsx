@@ -14,7 +14,12 @@ interface LinkRowProps {
 export function LinkRow({ label, value, href }: LinkRowProps): ReactElement {
   const router = useRouter();
   return (
-    <Touchable label={label} onPress={() => router.navigate(href)} style={styles.row}>
+    <Touchable
+      label={label}
+      aria-valuetext={value}
+      onPress={() => router.navigate(href)}
+      style={styles.row}
+    >
       <Text style={styles.label}>{label}</Text>
       {value !== undefined && <Text color="textSubtle">{value}</Text>}
       <Icon name="chevron-forward" size={18} color="textSubtle" />

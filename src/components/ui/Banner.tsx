@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { strings } from '../../i18n';
 import { radius, spacing } from '../../theme';
 import { Button } from './Button';
@@ -12,7 +13,7 @@ import { Text } from './Text';
 import type { Tone } from './tones';
 import { useSurfaceStyles } from './useSurfaceStyles';
 
-export interface BannerProps {
+interface BannerProps {
   icon: IconName;
   title: string;
   detail?: string;
@@ -36,6 +37,7 @@ export function Banner({
   isFloating = false,
 }: BannerProps): ReactElement {
   const { floating, outlined } = useSurfaceStyles();
+  useAnnouncement(title);
   return (
     <View role="alert" style={[styles.banner, isFloating ? floating : outlined]}>
       <View style={styles.row}>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,14 +14,13 @@ import { Text } from './Text';
 import type { Tone } from './tones';
 import { useSurfaceStyles } from './useSurfaceStyles';
 
-export interface DialogAction {
+interface DialogAction {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
-  isDisabled?: boolean;
 }
 
-export interface DialogProps {
+interface DialogProps {
   title: string;
   detail?: string;
   icon?: IconName;
@@ -48,6 +47,8 @@ export function Dialog({
   const { floating } = useSurfaceStyles();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
+  // iOS presents no modal while another fades out, and one dialog can lead straight to the next.
+  const isAnimated = !useReducedMotion() && Platform.OS !== 'ios';
   const backdropStyle = {
     backgroundColor: colors.backdrop,
     paddingTop: insets.top + spacing.sm,
@@ -57,13 +58,16 @@ export function Dialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={isAnimated ? 'fade' : 'none'}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={onDismiss}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, backdropStyle]}>
-        <View style={[styles.dialog, floating, isLandscape && styles.wideDialog]}>
+        <View
+          onAccessibilityEscape={onDismiss}
+          style={[styles.dialog, floating, isLandscape && styles.wideDialog]}
+        >
           <ScrollView
             contentContainerStyle={[styles.content, isLandscape && styles.wideContent]}
             keyboardShouldPersistTaps="handled"

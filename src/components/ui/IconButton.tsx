@@ -21,6 +21,7 @@ interface IconButtonProps {
   size?: number;
   color?: ColorName;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -32,6 +33,7 @@ export function IconButton({
   size = touchSize.standard,
   color = variant === 'primary' ? 'onPrimary' : 'text',
   isDisabled = false,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const fills: Record<IconButtonVariant, ViewStyle> = {
@@ -41,7 +43,13 @@ export function IconButton({
     plain: {},
   };
   return (
-    <Touchable label={label} onPress={onPress} disabled={isDisabled} style={styles.button}>
+    <Touchable
+      label={label}
+      onPress={onPress}
+      disabled={isDisabled}
+      isRepeatable={isRepeatable}
+      style={styles.button}
+    >
       <View style={[styles.circle, { width: size, height: size }, fills[variant]]}>
         <Icon name={icon} size={Math.round(size * 0.44)} color={color} />
       </View>

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
@@ -8,11 +8,9 @@ import { Text } from './Text';
 interface StackHeaderProps {
   title: string;
   subtitle?: string;
-  /** Buttons at the right. */
-  children?: ReactNode;
 }
 
-export function StackHeader({ title, subtitle, children }: StackHeaderProps): ReactElement {
+export function StackHeader({ title, subtitle }: StackHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <BackButton />
@@ -26,7 +24,6 @@ export function StackHeader({ title, subtitle, children }: StackHeaderProps): Re
           </Text>
         )}
       </View>
-      {children}
     </View>
   );
 }

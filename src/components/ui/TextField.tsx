@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useTheme } from '../../contexts/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, spacing, touchSize, typography } from '../../theme';
 import { MAX_TEXT_SCALE, Text } from './Text';
 
@@ -13,6 +14,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onB
 export function TextField({ label, error, ...props }: TextFieldProps): ReactElement {
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   const restingBorderColor = isFocused ? colors.primary : colors.outline;
   return (
     <View style={styles.field}>

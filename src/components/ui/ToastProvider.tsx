@@ -8,7 +8,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { useSurfaceStyles } from './useSurfaceStyles';
 
-const TOAST_DURATION_MS = 3500;
+const DURATIONS_MS = { success: 3500, warning: 8000 };
+/** Keeps the header's title and buttons uncovered. */
+const HEADER_HEIGHT = 64;
 
 interface Toast {
   text: string;
@@ -26,7 +28,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   useEffect(() => {
     if (!toast) return;
-    const timerId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const timerId = setTimeout(() => setToast(null), DURATIONS_MS[toast.tone]);
     return () => clearTimeout(timerId);
   }, [toast]);
 
@@ -34,7 +36,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.anchor, { top: insets.top + spacing.sm }]}>
+        <View style={[styles.anchor, { top: insets.top + HEADER_HEIGHT }]}>
           <View role="status" style={[styles.toast, floating]}>
             <Icon
               name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'}

@@ -7,11 +7,15 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { touchSize } from '../../theme';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPressIn'> {
   /** What a screen reader announces. */
   label: string;
+  onPress: () => void;
+  /** Both taps of a double tap call `onPress`. By default only the first does. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -20,9 +24,12 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
 export function Touchable({
   label,
   role = 'button',
+  onPress,
+  isRepeatable = false,
   style,
   ...props
 }: TouchableProps): ReactElement {
+  const guardedHandlers = useDoubleTapGuard(onPress);
   return (
     <Pressable
       role={role}
@@ -33,6 +40,7 @@ export function Touchable({
         pressed && styles.pressed,
         props.disabled && !props['aria-busy'] && styles.disabled,
       ]}
+      {...(isRepeatable ? { onPress } : guardedHandlers)}
       {...props}
     />
   );

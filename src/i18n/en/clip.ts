@@ -36,7 +36,7 @@ export const clip = {
       detail: 'It was removed outside Wayreel. You can delete this entry.',
     },
     unplayable: {
-      title: 'This video can’t be played',
+      title: "This video can't be played",
       detail: 'The file may be damaged. Share it to try a repair tool.',
     },
     stillRecording: {
@@ -48,10 +48,9 @@ export const clip = {
       detail: 'Playing a clip would cut the sound of your drive.',
     },
   },
-  openDrive: 'Back to drive',
   muteAndPlay: 'Turn mic off and play',
   notFound: {
-    title: 'This clip isn’t on your phone',
+    title: "This clip isn't on your phone",
     detail: 'It was deleted, or replaced by newer video.',
   },
 };

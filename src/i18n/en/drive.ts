@@ -65,14 +65,13 @@ export const drive = {
     NW: 'north-west',
   },
   locationDenied: {
-    title: 'Location access is off',
-    detail: 'Directions need your position. Recording works without it.',
+    title: 'Precise location is off',
+    detail: 'Directions need your exact position. Recording works without it.',
   },
   refusalActions: {
     raiseLimit: (limitGB: number): string => `Raise limit to ${limitGB} GB`,
     useLimit: (limitGB: number): string => `Use ${limitGB} GB and record`,
     chooseLimit: 'Choose a lower limit',
-    openLibrary: 'Open Library',
     recordOneClip: 'Record one clip',
     recordAnyway: 'Record anyway',
     recordOnly: 'Record without directions',

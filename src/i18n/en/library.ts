@@ -39,15 +39,15 @@ export const library = {
   deleteTitle: (count: number): string =>
     count === 1 ? 'Delete this clip?' : `Delete ${count} clips?`,
   deleteDetail: (size: string): string =>
-    `${size} of video and its GPS data will be removed from this phone. This can’t be undone.`,
+    `${size} of video and its GPS data will be removed from this phone. This can't be undone.`,
   includesLocked: (lockedCount: number, count: number): string =>
     count === 1 ? 'This clip is locked' : `Includes ${lockedCount} locked`,
   failures: {
-    lock: 'Couldn’t lock. Try again.',
-    unlock: 'Couldn’t unlock. Try again.',
-    delete: 'Couldn’t delete. Try again.',
-    share: 'Couldn’t share this clip. Try again.',
-    save: 'Couldn’t save to Photos. Check your free space and try again.',
-    export: 'Couldn’t export the track. Try again.',
+    lock: "Couldn't lock. Try again.",
+    unlock: "Couldn't unlock. Try again.",
+    delete: "Couldn't delete. Try again.",
+    share: "Couldn't share this clip. Try again.",
+    save: "Couldn't save to Photos. Check your free space and try again.",
+    export: "Couldn't export the track. Try again.",
   },
 };

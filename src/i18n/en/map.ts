@@ -4,5 +4,4 @@ export const map = {
   position: 'Your position',
   start: 'Start',
   destination: 'Destination',
-  event: 'Marked event',
 };

@@ -21,7 +21,7 @@ export const onboarding = {
     camera: {
       title: 'Camera',
       purpose: 'Records the road ahead',
-      whenDenied: 'Off: drives can’t be recorded',
+      whenDenied: "Off: drives can't be recorded",
     },
     microphone: {
       title: 'Microphone',
@@ -30,8 +30,8 @@ export const onboarding = {
     },
     location: {
       title: 'Location',
-      purpose: 'Directions, speed and position',
-      whenDenied: 'Off: no directions, and no speed on your video',
+      purpose: 'Precise location, for directions and speed',
+      whenDenied: 'Off or approximate: no directions, and no speed on your video',
     },
     backgroundLocation: {
       title: 'Location “Always”',
@@ -46,7 +46,7 @@ export const onboarding = {
     photos: {
       title: 'Photos',
       purpose: 'Only to add clips you save',
-      whenDenied: 'Off: clips can’t be saved to Photos',
+      whenDenied: "Off: clips can't be saved to Photos",
     },
   } satisfies Record<PermissionName, PermissionText>,
   needsLocation: 'Allow Location first',
@@ -62,7 +62,7 @@ export const onboarding = {
     iphone: {
       title: 'iPhone stops recording',
       subtitle:
-        'An iPhone can’t record in the background, so keep Wayreel on screen. Directions continue.',
+        "An iPhone can't record in the background, so keep Wayreel on screen. Directions continue.",
     },
     android: {
       title: 'Android keeps recording',

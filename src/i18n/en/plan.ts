@@ -1,9 +1,5 @@
 import type { ProviderErrorCode } from '../../types/providerError';
-
-interface Message {
-  title: string;
-  detail: string;
-}
+import type { Message } from '../message';
 
 function countPlaces(count: number): string {
   return count === 1 ? '1 place' : `${count} places`;

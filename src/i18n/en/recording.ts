@@ -1,11 +1,7 @@
 import type { InterruptionReason } from '../../types/recorder';
 import type { RecordingNoticeKind, StartRefusal } from '../../types/recording';
 import type { OverLimitReason } from '../../types/storage';
-
-interface Message {
-  title: string;
-  detail: string;
-}
+import type { Message } from '../message';
 
 const STORAGE_FULL_TITLE = 'Storage full: unlock or delete clips';
 const DEVICE_FULL_TITLE = 'Phone storage is almost full';

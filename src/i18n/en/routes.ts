@@ -32,7 +32,6 @@ export const routes = {
     noElevation: 'This file has no elevation data',
     reverse: 'Ride in reverse',
     follow: 'Follow',
-    navigateOnly: 'Navigate only',
   },
   join: {
     title: (distance: string): string => `You're ${distance} from this route`,

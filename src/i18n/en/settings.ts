@@ -8,7 +8,7 @@ export const settings = {
     app: 'App',
   },
   saveFailed: {
-    title: 'Couldn’t save your settings',
+    title: "Couldn't save your settings",
     detail: 'They apply for now, but will be lost when Wayreel closes.',
   },
 
@@ -17,12 +17,12 @@ export const settings = {
   limitOption: (size: string, duration: string): string => `${size}, about ${duration}`,
   capacity: (duration: string, resolution: string, fps: number): string =>
     `Holds about ${duration} of video at ${resolution}, ${fps} fps. The oldest unlocked clips are removed first.`,
-  limitFailed: 'Couldn’t change the limit. Try again.',
+  limitFailed: "Couldn't change the limit. Try again.",
   useLimit: (size: string): string => `Use ${size}`,
-  noLimitFits: 'Even the smallest limit doesn’t fit. Free up space on your phone.',
+  noLimitFits: "Even the smallest limit doesn't fit. Free up space on your phone.",
   unconfirmedLimit: {
     title: 'Confirm your storage limit',
-    detail: 'Your saved limit couldn’t be read. No clips are removed until you choose one.',
+    detail: "Your saved limit couldn't be read. No clips are removed until you choose one.",
   },
   lowering: {
     title: (size: string): string => `Set the limit to ${size}?`,
@@ -40,9 +40,9 @@ export const settings = {
   camera: 'Camera',
   cameras: { rear: 'Rear', front: 'Front' },
   unsupportedResolutions: (camera: string, resolutions: string[]): string =>
-    `The ${camera.toLowerCase()} camera can’t record in ${resolutions.join(' or ')}.`,
+    `The ${camera.toLowerCase()} camera can't record in ${resolutions.join(' or ')}.`,
   unsupportedFrameRates: (camera: string, resolution: string, rates: number[]): string =>
-    `The ${camera.toLowerCase()} camera can’t record ${resolution} at ${rates.join(' or ')} fps.`,
+    `The ${camera.toLowerCase()} camera can't record ${resolution} at ${rates.join(' or ')} fps.`,
   singleCamera: 'This phone has only one camera.',
   overlay: 'Speed and GPS on video',
   sound: 'Record sound',
@@ -79,7 +79,7 @@ export const settings = {
       },
       guidance: {
         title: 'Guides you as it records',
-        subtitle: 'On the phone or your car’s display, to a place or along a GPX or TCX route.',
+        subtitle: "On the phone or your car's display, to a place or along a GPX or TCX route.",
       },
       local: {
         title: 'Keeps it on your phone',

@@ -33,7 +33,7 @@ export const trip = {
   eventKinds: { manualLock: 'Locked by you', impact: 'Impact', hardBraking: 'Hard braking' },
   eventAt: (kind: string, time: string): string => `${kind} at ${time}`,
   eventClip: {
-    locked: 'Clip locked, so it won’t be removed',
+    locked: "Clip locked, so it won't be removed",
     unlocked: 'Not locked, so it may be removed',
     deleted: 'Its clip is no longer on this phone',
   },
@@ -45,8 +45,12 @@ export const trip = {
   export: 'Export track as GPX',
   delete: 'Delete trip',
   deleteTitle: 'Delete this trip?',
+  noVideo: {
+    title: 'No video from this drive',
+    detail: 'It ended before the camera had started, or its clips were deleted.',
+  },
   notFound: {
-    title: 'This trip isn’t on your phone',
+    title: "This trip isn't on your phone",
     detail: 'It has no clips, or they were deleted or replaced by newer video.',
   },
 };
