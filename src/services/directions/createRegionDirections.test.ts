@@ -231,6 +231,15 @@ describe('alternatives and tolls', () => {
 
     expect(await roads.getRoutes('AF', { avoidsTolls: true })).toMatchObject([{ tollSegments: 2 }]);
   });
+
+  it('counts one stretch across a short gap in the toll tags', async () => {
+    const roads = await buildRoads({
+      map: 'A---B-C---D',
+      ways: { AB: { toll: 'yes' }, BC: {}, CD: { toll: 'yes' } },
+    });
+
+    expect((await roads.getBestRoute('AD')).tollSegments).toBe(1);
+  });
 });
 
 describe('speed limits', () => {

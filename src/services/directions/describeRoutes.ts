@@ -9,13 +9,21 @@ interface RunningTotals {
   durationsS: number[];
 }
 
+/** The lanes of a toll plaza often lack the toll tag, which does not make two stretches of one. */
+const MAX_TOLL_GAP_M = 200;
+
 export function getTypicalDurationS({ segments }: RouteTrace): number {
   return segments.reduce((sum, segment) => sum + segment.typicalDurationS, 0);
 }
 
 export function countTollStretches({ segments }: RouteTrace): number {
-  return segments.filter(({ edge }, index) => edge.isToll && !segments[index - 1]?.edge.isToll)
-    .length;
+  let stretchCount = 0;
+  let gapM = Infinity;
+  for (const { edge, lengthM } of segments) {
+    if (edge.isToll && gapM > MAX_TOLL_GAP_M) stretchCount += 1;
+    gapM = edge.isToll ? 0 : gapM + lengthM;
+  }
+  return stretchCount;
 }
 
 /** Each segment gets the traffic of the hour in which the route reaches it. */
