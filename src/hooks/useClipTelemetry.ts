@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
+import { splitTrack } from '../services/library/tripTrack';
+import type { LatLon } from '../types/geo';
 import type { TimedSample } from '../utils/clipFigures';
 import { MAX_FIX_AGE_MS } from '../utils/overlay';
 import type { ClipDetail } from './useClipDetail';
@@ -18,4 +20,10 @@ export function useClipTelemetry({ clip, previousClip }: ClipDetail): TimedSampl
       .map((sample) => ({ ...sample, offsetS: (Date.parse(sample.t) - startMs) / 1000 }))
       .filter((sample) => sample.offsetS >= -MAX_FIX_AGE_MS / 1000);
   }, [library, id, previousId, startedAt, state]);
+}
+
+/** The line of a clip's map, without the stray fixes that the trip's map also leaves out. */
+export function getClipTrace(samples: TimedSample[]): LatLon[][] {
+  const lines = splitTrack(samples, []).filter((points) => points.length > 1);
+  return lines.length > 0 ? lines : [samples];
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { PlaybackController } from '../../hooks/playbackController';
+import { getClipTrace } from '../../hooks/useClipTelemetry';
 import { useFormatter } from '../../hooks/useFormatter';
 import { strings } from '../../i18n';
 import { spacing } from '../../theme';
@@ -26,9 +27,10 @@ interface TelemetryCardProps {
 
 function getTraceContent(samples: TimedSample[]): MapContent | null {
   if (samples.length === 0) return null;
+  const segments = getClipTrace(samples);
   return {
-    camera: { kind: 'bounds', bounds: getBounds(samples), padding: MAP_PADDING },
-    lines: [{ id: 'trace', role: 'route', segments: [samples] }],
+    camera: { kind: 'bounds', bounds: getBounds(segments.flat()), padding: MAP_PADDING },
+    lines: [{ id: 'trace', role: 'route', segments }],
   };
 }
 

@@ -1,4 +1,6 @@
 import type { TelemetrySample, TripGap } from '../../types/footage';
+import { getDistanceM } from '../../utils/geo';
+import { isImpossibleJump } from '../recording/tripStatistics';
 
 const MAX_POINT_INTERVAL_MS = 5000;
 /** A fix from cell towers or Wi-Fi would draw a spike off the road. */
@@ -6,7 +8,7 @@ const MAX_ACCURACY_M = 100;
 
 export type TrackPoint = Pick<TelemetrySample, 't' | 'lat' | 'lon' | 'accuracyM'>;
 
-/** Splits the points wherever recording or GPS had a gap. */
+/** Splits the points wherever recording or GPS had a gap, or the position jumped. */
 export function splitTrack(points: TrackPoint[], gaps: TripGap[]): TrackPoint[][] {
   const gapMidpointsMs = gaps.map((gap) => Date.parse(gap.startedAt) + (gap.durationS * 1000) / 2);
   const segments: TrackPoint[][] = [];
@@ -17,7 +19,11 @@ export function splitTrack(points: TrackPoint[], gaps: TripGap[]): TrackPoint[][
     const followsGap =
       Math.abs(timeMs - previousMs) > MAX_POINT_INTERVAL_MS ||
       gapMidpointsMs.some((midpointMs) => previousMs < midpointMs && midpointMs < timeMs);
-    if (followsGap) segments.push([]);
+    const previous = segments.at(-1)?.at(-1);
+    const followsJump =
+      previous &&
+      isImpossibleJump(getDistanceM(previous, point), timeMs - previousMs, point.accuracyM);
+    if (followsGap || followsJump) segments.push([]);
     segments[segments.length - 1].push(point);
     previousMs = timeMs;
   }

@@ -17,6 +17,10 @@ export const INITIAL_TRIP_PROGRESS: TripProgress = {
   anchorFix: null,
 };
 
+export function isImpossibleJump(stepM: number, intervalMs: number, accuracyM: number): boolean {
+  return stepM > (MAX_SPEED_MPS * Math.abs(intervalMs)) / 1000 + accuracyM;
+}
+
 /** Ignores inaccurate fixes, impossible jumps and the drift of a parked phone. */
 export function updateTripProgress(progress: TripProgress, fix: LocationFix): TripProgress {
   const { speedMps, accuracyM } = fix;
@@ -27,9 +31,8 @@ export function updateTripProgress(progress: TripProgress, fix: LocationFix): Tr
   if (!anchorFix) return { ...progress, topSpeedMps, anchorFix: fix };
 
   const stepM = getDistanceM(anchorFix, fix);
-  const intervalS = Math.abs(fix.timestampMs - anchorFix.timestampMs) / 1000;
   const isDrift = stepM < 2 * accuracyM && (speedMps ?? 0) < STATIONARY_SPEED_MPS;
-  const isJump = stepM > MAX_SPEED_MPS * intervalS + accuracyM;
+  const isJump = isImpossibleJump(stepM, fix.timestampMs - anchorFix.timestampMs, accuracyM);
   if (isDrift) return { ...progress, topSpeedMps };
   return { distanceM: progress.distanceM + (isJump ? 0 : stepM), topSpeedMps, anchorFix: fix };
 }

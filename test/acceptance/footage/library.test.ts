@@ -189,6 +189,21 @@ describe("a trip's track", () => {
     expect(app.library.getTripTrace(tripId).map((line) => line.length)).toEqual([120, 60]);
   });
 
+  it('leaves out a fix that no vehicle could have reached', async () => {
+    const app = await launchApp();
+    const getFix = (offsetS: number) => ({
+      lat: offsetS === 4 ? 10 : 48,
+      lon: 11,
+      speedMps: 0,
+      headingDeg: null,
+      accuracyM: 5,
+    });
+    const clips = [{ durationS: 10 }];
+    const [{ tripId }] = await app.seedTrips([{ startedAt: STARTED_AT, clips, getFix }]);
+
+    expect(app.library.getTripTrace(tripId).map((line) => line.length)).toEqual([4, 5]);
+  });
+
   it('is split where GPS was lost', async () => {
     const app = await launchApp();
     const tripId = await app.startTrip();
