@@ -8,7 +8,13 @@ import { runExpo } from './runExpo';
 const PLATFORMS = ['ios', 'android'];
 /** Source maps name modules relative to the project, with a leading slash. */
 const ENTRY_SOURCE = '/index.ts';
-const FORBIDDEN_SOURCE = /^\/(dev|test)\/|\.test\.tsx?$/;
+const FORBIDDEN_SOURCES = [
+  /^\/(dev|test)\//,
+  /\.test\.tsx?$/,
+  // Metro does not tree-shake: import from `zod/v3` and `date-fns/NAME` to leave these out.
+  /\/zod\/v4\/locales\//,
+  /\/date-fns\/locale\//,
+];
 
 function checkBundle(platform: string, outputDirectory: string): void {
   const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
@@ -24,7 +30,9 @@ function checkBundle(platform: string, outputDirectory: string): void {
 
   const sizeMB = (statSync(bundlePath).size / 1024 ** 2).toFixed(2);
   console.log(`${platform}: ${sizeMB} MB of Hermes bytecode, ${sources.length} modules`);
-  for (const source of sources.filter((candidate) => FORBIDDEN_SOURCE.test(candidate))) {
+  const isForbidden = (source: string): boolean =>
+    FORBIDDEN_SOURCES.some((pattern) => pattern.test(source));
+  for (const source of sources.filter(isForbidden)) {
     console.error(`The ${platform} bundle must not contain ${source}`);
     process.exitCode = 1;
   }

@@ -1,8 +1,7 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
-import { strings } from '../../i18n';
 import type { Adapters } from '../../types/adapters';
-import type { ManeuverModifier, ManeuverType } from '../../types/directions';
+import { MANEUVER_MODIFIERS, MANEUVER_TYPES } from '../../types/directions';
 import type { GuidanceTarget } from '../../types/guidance';
 import { PLACE_CATEGORIES } from '../../types/place';
 import type { RouteService } from '../../types/route';
@@ -16,7 +15,7 @@ const SAVE_INTERVAL_MS = 15_000;
 const MAX_AGE_MS = 12 * 3600 * 1000;
 
 const latLonFields = { lat: z.number(), lon: z.number() };
-const indexSchema = z.int().check(z.nonnegative());
+const indexSchema = z.number().int().nonnegative();
 
 const directionsRouteSchema = z.object({
   distanceM: z.number(),
@@ -25,12 +24,12 @@ const directionsRouteSchema = z.object({
   trafficDurationS: z.number(),
   tollSegments: z.number(),
   viaName: z.string(),
-  geometry: z.array(z.object(latLonFields)).check(z.minLength(1)),
+  geometry: z.array(z.object(latLonFields)).min(1),
   waypointIndexes: z.array(indexSchema),
   steps: z.array(
     z.object({
-      type: z.enum(Object.keys(strings.guidance.maneuvers) as ManeuverType[]),
-      modifier: z.enum(Object.keys(strings.guidance.maneuvers.turn) as ManeuverModifier[]),
+      type: z.enum(MANEUVER_TYPES),
+      modifier: z.enum(MANEUVER_MODIFIERS),
       name: z.string(),
       exitNumber: z.nullable(z.number()),
       drivingSide: z.enum(['left', 'right']),
@@ -67,7 +66,7 @@ const targetSchema = z.discriminatedUnion('kind', [
 const progressSchema = z.object({
   savedAtMs: z.number(),
   avoidsTolls: z.boolean(),
-  resumeFraction: z.number().check(z.gte(0), z.lte(1)),
+  resumeFraction: z.number().min(0).max(1),
 });
 
 interface Dependencies extends Pick<Adapters, 'clock' | 'keyValueStore' | 'reportError'> {

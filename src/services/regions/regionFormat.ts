@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { RegionDatabase, RegionDefect } from '../../types/region';
 
@@ -15,7 +15,7 @@ const longitudeSchema = z.number().min(-180).max(180);
 
 const metadataSchema = z.object({
   name: z.string().min(1),
-  dataDate: z.iso.date().nullable(),
+  dataDate: z.string().date().nullable(),
   bounds: z.object({
     south: latitudeSchema,
     west: longitudeSchema,

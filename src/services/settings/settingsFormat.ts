@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import {
   CAMERAS,
@@ -30,6 +30,10 @@ export const DEFAULT_SETTINGS: Settings = {
   hasCompletedOnboarding: false,
 };
 
+function createNumberEnum<Value extends number>(values: readonly Value[]): z.ZodType<Value> {
+  return z.custom<Value>((value) => values.includes(value));
+}
+
 export function serializeSettings(settings: Settings): string {
   return JSON.stringify({ version: SETTINGS_VERSION, ...settings });
 }
@@ -40,19 +44,19 @@ export function serializeSettings(settings: Settings): string {
  */
 export function parseSettings(storedValue: string, defaults: Settings): Settings {
   const schema = z.object({
-    storageLimitGB: z.catch(z.nullable(z.literal(STORAGE_LIMITS_GB)), null),
-    isLimitConfirmed: z.catch(z.boolean(), false),
-    resolution: z.catch(z.enum(RESOLUTIONS), defaults.resolution),
-    fps: z.catch(z.literal(FRAME_RATES), defaults.fps),
-    clipLengthMin: z.catch(z.literal(CLIP_LENGTHS_MIN), defaults.clipLengthMin),
-    units: z.catch(z.enum(SPEED_UNITS), defaults.units),
-    overlayOn: z.catch(z.boolean(), defaults.overlayOn),
-    defaultCamera: z.catch(z.enum(CAMERAS), defaults.defaultCamera),
-    audioOn: z.catch(z.boolean(), defaults.audioOn),
-    voiceOn: z.catch(z.boolean(), defaults.voiceOn),
-    impactSensitivity: z.catch(z.enum(IMPACT_SENSITIVITIES), defaults.impactSensitivity),
-    theme: z.catch(z.enum(THEME_MODES), defaults.theme),
-    hasCompletedOnboarding: z.catch(z.boolean(), defaults.hasCompletedOnboarding),
+    storageLimitGB: createNumberEnum(STORAGE_LIMITS_GB).nullable().catch(null),
+    isLimitConfirmed: z.boolean().catch(false),
+    resolution: z.enum(RESOLUTIONS).catch(defaults.resolution),
+    fps: createNumberEnum(FRAME_RATES).catch(defaults.fps),
+    clipLengthMin: createNumberEnum(CLIP_LENGTHS_MIN).catch(defaults.clipLengthMin),
+    units: z.enum(SPEED_UNITS).catch(defaults.units),
+    overlayOn: z.boolean().catch(defaults.overlayOn),
+    defaultCamera: z.enum(CAMERAS).catch(defaults.defaultCamera),
+    audioOn: z.boolean().catch(defaults.audioOn),
+    voiceOn: z.boolean().catch(defaults.voiceOn),
+    impactSensitivity: z.enum(IMPACT_SENSITIVITIES).catch(defaults.impactSensitivity),
+    theme: z.enum(THEME_MODES).catch(defaults.theme),
+    hasCompletedOnboarding: z.boolean().catch(defaults.hasCompletedOnboarding),
   });
   const { storageLimitGB, ...settings } = schema.parse(JSON.parse(storedValue));
   if (storageLimitGB !== null) return { ...settings, storageLimitGB };
