@@ -8,12 +8,15 @@ import { useOnboarding } from '../src/hooks/useOnboarding';
 import { strings } from '../src/i18n';
 
 export default function OnboardingScreen(): ReactElement {
-  const { step, isRequesting, requestAndAdvance, skipPage, skipCamera, finish } = useOnboarding();
+  const { step, isRequesting, requestAndAdvance, skipPage, skipCamera, finishOnboarding } =
+    useOnboarding();
   switch (step) {
     case 'welcome':
       return <WelcomeStep isRequesting={isRequesting} onContinue={requestAndAdvance} />;
     case 'cameraBlocker':
-      return <CameraBlockerStep onViewClips={() => finish('/library')} onSkip={skipCamera} />;
+      return (
+        <CameraBlockerStep onViewClips={() => finishOnboarding('/library')} onSkip={skipCamera} />
+      );
     case 'background':
       return (
         <BackgroundStep

@@ -24,7 +24,7 @@ interface Onboarding {
   /** Moves on without requesting anything. */
   skipPage: () => void;
   skipCamera: () => void;
-  finish: (path: '/' | '/library') => void;
+  finishOnboarding: (path: '/' | '/library') => void;
 }
 
 /** The systems offer "Always" only to an app that has the foreground location. */
@@ -43,15 +43,15 @@ export function useOnboarding(): Onboarding {
   const goToPreviousPage = (): void => setPage(page === 'viewfinder' ? 'background' : 'welcome');
   useAndroidBack(page === 'welcome' ? null : goToPreviousPage);
 
-  function finish(path: '/' | '/library'): void {
+  function finishOnboarding(path: '/' | '/library'): void {
     void settings.updateSettings({ hasCompletedOnboarding: true });
     router.replace(path);
   }
 
-  function advance(): void {
+  function advancePage(): void {
     if (page === 'welcome') setPage('background');
     else if (page === 'background' && hasCamera) setPage('viewfinder');
-    else finish('/');
+    else finishOnboarding('/');
   }
 
   async function requestAndAdvance(): Promise<void> {
@@ -63,15 +63,15 @@ export function useOnboarding(): Onboarding {
       }
     }
     setIsRequesting(false);
-    advance();
+    advancePage();
   }
 
   return {
     step: isBlocked ? 'cameraBlocker' : page,
     isRequesting,
     requestAndAdvance,
-    skipPage: advance,
+    skipPage: advancePage,
     skipCamera: () => setHasSkippedCamera(true),
-    finish,
+    finishOnboarding,
   };
 }

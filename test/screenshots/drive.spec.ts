@@ -64,7 +64,11 @@ test('Drive with a searched route', async ({ page }) => {
   await fastForwardUntilStatus(page, 'rerouting', 60);
   await captureState(page, 'drive-rerouting');
 
-  await setSimulatorState(page, { driving: 'follow', providers: 'regions' });
+  const permissions = createPermissionState('granted');
+  await setSimulatorState(page, { permissions: { ...permissions, location: 'blocked' } });
+  await captureState(page, 'drive-location-denied');
+
+  await setSimulatorState(page, { driving: 'follow', providers: 'regions', permissions });
   await restartApp(page);
   await captureState(page, 'map-resume');
 });
@@ -83,6 +87,10 @@ test('Drive with no route', async ({ page }) => {
 
   await pressButton(page, 'Leave the drive running and open the app');
   await captureState(page, 'map-drive-running');
+
+  await setSimulatorState(page, { capacityGB: 0.5 });
+  await fastForward(page, 2);
+  await captureState(page, 'map-recording-stopped');
 });
 
 test('Drive along an imported track', async ({ page }) => {

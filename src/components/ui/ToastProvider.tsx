@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useCallback, useEffect, useState } f
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTheme } from '../../contexts/ThemeContext';
 import { type ShowToast, ToastContext } from '../../contexts/ToastContext';
 import { radius, spacing } from '../../theme';
 import { Icon } from './Icon';
@@ -18,6 +19,7 @@ interface Toast {
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useTheme();
   const { floating } = useSurfaceStyles();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
@@ -32,12 +34,13 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => clearTimeout(timerId);
   }, [toast]);
 
+  const fill = { backgroundColor: colors.surfaceRaised, borderColor: colors.outlineStrong };
   return (
     <ToastContext value={showToast}>
       {children}
       {toast && (
         <View style={[styles.anchor, { top: insets.top + HEADER_HEIGHT }]}>
-          <View role="status" style={[styles.toast, floating]}>
+          <View role="status" style={[styles.toast, floating, fill]}>
             <Icon
               name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
               color={toast.tone}
@@ -63,14 +66,12 @@ const styles = StyleSheet.create({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.sm,
-    width: '100%',
     maxWidth: 420,
-    minHeight: 52,
+
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radius.card,
+    borderRadius: radius.sheet,
   },
   text: { flexShrink: 1 },
 });

@@ -30,7 +30,7 @@ export const onboarding = {
     },
     location: {
       title: 'Location',
-      purpose: 'Precise location, for directions and speed',
+      purpose: 'Precise location for directions',
       whenDenied: 'Off or approximate: no directions, and no speed on your video',
     },
     backgroundLocation: {
