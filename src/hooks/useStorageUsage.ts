@@ -19,7 +19,9 @@ interface StorageUsage {
 }
 
 export function useStorageUsage(): StorageUsage {
-  const { usedBytes, lockedBytes, limitBytes, overLimitReason } = useStore(useServices().storage.store);
+  const { usedBytes, lockedBytes, limitBytes, overLimitReason } = useStore(
+    useServices().storage.store,
+  );
   const formatter = useFormatter();
   const used = formatter.formatSize(usedBytes);
   const limit = formatter.formatGigabytes(limitBytes);
