@@ -1,19 +1,20 @@
 import { useRef } from 'react';
-import type { GestureResponderEvent } from 'react-native';
+import type { GestureResponderEvent, NativeTouchEvent } from 'react-native';
 
 const DOUBLE_TAP_WINDOW_MS = 400;
 const DOUBLE_TAP_RADIUS = 32;
 
-/** Shared by all controls, because the two taps often land on different ones. */
-let firstTap = { pageX: 0, pageY: 0, timestamp: -Infinity };
+type Tap = Pick<NativeTouchEvent, 'pageX' | 'pageY' | 'timestamp'>;
 
-function detectSecondTap({ nativeEvent }: GestureResponderEvent): boolean {
-  const { pageX, pageY, timestamp } = nativeEvent;
-  const isSecondTap =
-    timestamp - firstTap.timestamp < DOUBLE_TAP_WINDOW_MS &&
-    Math.hypot(pageX - firstTap.pageX, pageY - firstTap.pageY) < DOUBLE_TAP_RADIUS;
-  if (!isSecondTap) firstTap = { pageX, pageY, timestamp };
-  return isSecondTap;
+/** Shared by all controls, because the two taps often land on different ones. */
+let lastAcceptedTap: Tap | null = null;
+
+function isSecondTap({ pageX, pageY, timestamp }: Tap): boolean {
+  return (
+    lastAcceptedTap !== null &&
+    timestamp - lastAcceptedTap.timestamp < DOUBLE_TAP_WINDOW_MS &&
+    Math.hypot(pageX - lastAcceptedTap.pageX, pageY - lastAcceptedTap.pageY) < DOUBLE_TAP_RADIUS
+  );
 }
 
 interface PressHandlers {
@@ -26,15 +27,18 @@ interface PressHandlers {
  * under the finger: Record, for example, opens Drive with Stop at the same position.
  */
 export function useDoubleTapGuard(onPress: () => void): PressHandlers {
-  const isSecondTap = useRef(false);
+  // Null for a screen reader's press, which has no `onPressIn`.
+  const tapRef = useRef<Tap | null>(null);
   return {
-    onPressIn(event) {
-      isSecondTap.current = detectSecondTap(event);
+    onPressIn({ nativeEvent: { pageX, pageY, timestamp } }) {
+      tapRef.current = { pageX, pageY, timestamp };
     },
     onPress() {
-      if (!isSecondTap.current) onPress();
-      // A screen reader can press without a preceding `onPressIn`.
-      isSecondTap.current = false;
+      const tap = tapRef.current;
+      tapRef.current = null;
+      if (tap && isSecondTap(tap)) return;
+      lastAcceptedTap = tap;
+      onPress();
     },
   };
 }

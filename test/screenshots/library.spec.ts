@@ -206,3 +206,8 @@ test('trip summary after a stop by storage', async ({ page }) => {
   await pressButton(page, 'Open Library');
   await captureState(page, 'library-storage-full');
 });
+
+test('Summary of a drive without video', async ({ page }) => {
+  await openPhone(page, { path: '/trip/without-clips?summary=1' });
+  await captureState(page, 'trip-summary-no-video');
+});
