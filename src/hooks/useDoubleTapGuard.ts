@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import type { GestureResponderEvent, NativeTouchEvent } from 'react-native';
 
-const DOUBLE_TAP_WINDOW_MS = 400;
+export const DOUBLE_TAP_WINDOW_MS = 400;
 const DOUBLE_TAP_RADIUS = 32;
 
 type Tap = Pick<NativeTouchEvent, 'pageX' | 'pageY' | 'timestamp'>;

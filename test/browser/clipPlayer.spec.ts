@@ -6,8 +6,6 @@ test('a new user shares the clip of a hard braking two taps after opening Librar
   await openPhone(page, { isFirstLaunch: true });
   for (const name of ['Continue', 'Continue', 'Get started']) {
     await pressButton(page, name);
-    // Each button is at the position of the previous one, where a second tap would be ignored.
-    await page.waitForTimeout(500);
   }
   await pressButton(page, 'Record');
   await expect(page.getByRole('button', { name: 'Stop' })).toBeVisible();

@@ -1,7 +1,9 @@
 import { test as baseTest, expect, type Frame, type Page } from '@playwright/test';
+import { setTimeout } from 'node:timers/promises';
 
 import type {} from '../../dev/simulator/Simulator';
 import type { SimulatorState } from '../../dev/simulator/simulatorStore';
+import { DOUBLE_TAP_WINDOW_MS } from '../../src/hooks/useDoubleTapGuard';
 import { createPermissionState } from '../fakes/FakePermissionGateway';
 
 export const PHONE_SIZE = { width: 393, height: 852 };
@@ -75,8 +77,13 @@ export async function openPhone(page: Page, { path = '/', ...options }: OpenPhon
   await waitForApp(page);
 }
 
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).first().click();
+let lastPressMs = 0;
+
+/** Waits out the double-tap window first, since the app ignores a second tap at one position. */
+export async function pressButton(page: Page, name: string | RegExp) {
+  await setTimeout(Math.max(0, lastPressMs + DOUBLE_TAP_WINDOW_MS - Date.now()));
+  await page.getByRole('button', { name, exact: true }).first().click();
+  lastPressMs = Date.now();
 }
 
 export function openTab(page: Page, name: 'Map' | 'Routes' | 'Library' | 'Settings') {

@@ -16,6 +16,7 @@ export function VideoButtons({ options }: { options: ClipViewOptions }): ReactEl
       <VideoButton
         label={strings.clip.playbackSpeed(rateText)}
         isHighlighted={rate !== 1}
+        isRepeatable
         onPress={options.cycleRate}
       >
         <Text variant="labelStrong" color="onVideo">
@@ -35,15 +36,16 @@ export function VideoButtons({ options }: { options: ClipViewOptions }): ReactEl
 interface VideoButtonProps {
   label: string;
   isHighlighted?: boolean;
+  isRepeatable?: boolean;
   onPress: () => void;
   children: ReactNode;
 }
 
-function VideoButton({ label, isHighlighted, onPress, children }: VideoButtonProps): ReactElement {
+function VideoButton({ isHighlighted, children, ...control }: VideoButtonProps): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = isHighlighted ? colors.primary : colors.videoScrim;
   return (
-    <Touchable label={label} onPress={onPress} style={styles.target}>
+    <Touchable {...control} style={styles.target}>
       <View style={[styles.circle, { backgroundColor }]}>{children}</View>
     </Touchable>
   );

@@ -11,7 +11,7 @@ import { useSurfaceStyles } from './useSurfaceStyles';
 
 const DURATIONS_MS = { success: 3500, warning: 8000 };
 /** Keeps the header's title and buttons uncovered. */
-const HEADER_HEIGHT = 64;
+const HEADER_CLEARANCE = 72;
 
 interface Toast {
   text: string;
@@ -39,7 +39,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        <View style={[styles.anchor, { top: insets.top + HEADER_HEIGHT }]}>
+        <View style={[styles.anchor, { top: insets.top + HEADER_CLEARANCE }]}>
           <View role="status" style={[styles.toast, floating, fill]}>
             <Icon
               name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
