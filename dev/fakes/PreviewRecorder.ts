@@ -70,6 +70,7 @@ export class PreviewRecorder extends FakeRecorder {
 
   /** Adds one frame at the current time. Fast-forwarding calls this for each skipped second. */
   async captureFrame(): Promise<void> {
+    await this.pendingFinish;
     while (this.pendingFrame) await this.pendingFrame;
     const video = this.openVideo;
     if (!video || this.isStalled) return;

@@ -43,12 +43,15 @@ export class TripRecorder {
 
   /** Resolves false, with the trip ended, when its first clip does not start. */
   async startTrip(label: TripLabel | undefined): Promise<boolean> {
-    const { clipStorage, clock, reportError, storageStop } = this.context;
+    const { clipStorage, clock, location, reportError, storageStop } = this.context;
     const startedAt = new Date(clock.getWallTimeMs()).toISOString();
     try {
       clipStorage.trips.insertTrip({ id: this.id, startedAt, state: 'recording', ...label });
       storageStop.cancelStop();
-      await this.openClip();
+      const clip = await this.openClip();
+      // The first frames show this fix, so the player needs it too.
+      const { fix } = location.store.getState();
+      if (fix) this.log.logFix(clip, fix);
       return true;
     } catch (error) {
       reportError(error);
@@ -147,7 +150,7 @@ export class TripRecorder {
     this.context.alerts.showNotice('batteryLow');
   }
 
-  private async openClip(): Promise<void> {
+  private async openClip(): Promise<LiveClip> {
     const { conditions, createId, overlay, storageStop, writer } = this.context;
     const format = conditions.selectFormat();
     if (!format) throw new Error('The recorder reports no camera');
@@ -162,5 +165,6 @@ export class TripRecorder {
     this.clip = clip;
     this.interruptions.reportClipStart();
     storageStop.checkClip(clip);
+    return clip;
   }
 }
