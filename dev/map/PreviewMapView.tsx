@@ -81,7 +81,7 @@ function PreviewMapContent({ map, regions, ...props }: PreviewMap & MapViewProps
   );
 }
 
-/** The browser's stand-in for the Mapbox view, drawn from the generated base map tiles. */
+/** The preview's fake of the Mapbox view, drawn from the generated base map tiles. */
 export function PreviewMapView(props: MapViewProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
   const previewMap = usePreviewMap(containerRef);

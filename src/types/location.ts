@@ -17,6 +17,6 @@ export interface LocationState {
 
 export interface LocationService {
   store: ReadableStore<LocationState>;
-  /** Keeps fixes coming while the app is not visible, as long as any `client` requires it. */
+  /** Keeps fixes coming while the app is not visible, while at least one `client` requires it. */
   setBackgroundDemand(client: 'drive' | 'carDisplay', isRequired: boolean): void;
 }

@@ -22,10 +22,10 @@ function createHostState() {
     stack: [] as HostTemplate[],
     /** The name of every native call, in order. */
     calls: [] as string[],
-    selector: null as any,
-    alert: null as any,
-    maneuvers: null as any,
-    steps: null as any,
+    selector: null,
+    alert: null,
+    maneuvers: null,
+    steps: null,
     isNavigating: false,
   };
 }
