@@ -4,12 +4,14 @@ import { FlatList, StyleSheet } from 'react-native';
 import { ImportStatus } from '../../src/components/routes/ImportStatus';
 import { RouteCard } from '../../src/components/routes/RouteCard';
 import { Button, EmptyState, Screen, TabHeader } from '../../src/components/ui';
+import { useIsLandscape } from '../../src/hooks/useIsLandscape';
 import { useRouteList } from '../../src/hooks/useRouteList';
 import { strings } from '../../src/i18n';
 import { radius, spacing } from '../../src/theme';
 
 export default function RoutesScreen(): ReactElement {
   const { routes, isImporting, isRejected, importFile, openRoute } = useRouteList();
+  const isLandscape = useIsLandscape();
   const listRef = useRef<FlatList>(null);
   const hasStatus = isImporting || isRejected;
   const { empty } = strings.routes;
@@ -20,7 +22,7 @@ export default function RoutesScreen(): ReactElement {
   }, [hasStatus]);
 
   const emptyState = (
-    <EmptyState icon="trail-sign" title={empty.title} detail={empty.detail}>
+    <EmptyState isCompact={isLandscape} icon="trail-sign" title={empty.title} detail={empty.detail}>
       {!hasStatus && <Button label={empty.action} icon="document-outline" onPress={importFile} />}
     </EmptyState>
   );

@@ -66,6 +66,8 @@ export async function captureState(page: Page, name: string) {
   await page.emulateMedia({ colorScheme: 'light' });
   await saveScreenshot(page, `${name}-light`);
   await page.emulateMedia({ colorScheme: 'dark' });
+  // react-native-web misses the change if the app renders before the browser has reported it.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
 }
 
 /** Like `captureState`, and also at 320 pt wide, with 130% text and in landscape. */

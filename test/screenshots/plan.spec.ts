@@ -44,7 +44,7 @@ test('Search', async ({ page }) => {
   await captureMainScreen(page, 'search-category');
 
   const field = page.getByLabel('Search places and addresses');
-  await field.fill('bay');
+  await field.fill('co');
   await captureState(page, 'search-results');
   await field.press('Enter');
   await field.fill('Новосибирский государственный академический театр');

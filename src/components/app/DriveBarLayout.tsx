@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsDriveActive } from '../../hooks/useIsDriveActive';
+import { spacing } from '../../theme';
 import { DriveBar } from './DriveBar';
 
 /** Puts the drive bar under a screen, and takes over that screen's bottom inset while it shows. */
@@ -10,7 +11,7 @@ export function DriveBarLayout({ children }: { children: ReactNode }): ReactElem
   const insets = useSafeAreaInsets();
   const isDriveActive = useIsDriveActive();
   const screenInsets = useMemo(
-    () => (isDriveActive ? { ...insets, bottom: 0 } : insets),
+    () => (isDriveActive ? { ...insets, bottom: spacing.sm } : insets),
     [insets, isDriveActive],
   );
   return (

@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  large: { minHeight: touchSize.driving },
+  // Narrower, so that two labels fit side by side on one line at 320 pt.
+  large: { minHeight: touchSize.driving, paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
 });

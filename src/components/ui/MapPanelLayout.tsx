@@ -78,6 +78,11 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
   },
   sidePanel: { width: '52%', marginVertical: -1 },
-  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.lg + spacing.xs },
-  footer: { paddingHorizontal: spacing.lg },
+  content: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.lg + spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -2,7 +2,8 @@ import { type ReactElement, type ReactNode, useCallback, useEffect, useState } f
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '../../contexts/ThemeContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { ColorSchemeContext, useTheme } from '../../contexts/ThemeContext';
 import { type ShowToast, ToastContext } from '../../contexts/ToastContext';
 import { radius, spacing } from '../../theme';
 import { Icon } from './Icon';
@@ -18,9 +19,22 @@ interface Toast {
   tone: 'success' | 'warning';
 }
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
-  const { colors } = useTheme();
+function ToastBubble({ text, tone }: Toast): ReactElement {
   const { floating } = useSurfaceStyles();
+  return (
+    <View role="status" style={[styles.toast, floating]}>
+      <Icon name={tone === 'success' ? 'checkmark-circle' : 'alert-circle'} color={tone} />
+      <Text variant="bodyStrong" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** A toast takes the opposite color scheme, so that it stands out from the cards beneath it. */
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const { clock } = useServices();
+  const { scheme } = useTheme();
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
   const showToast = useCallback<ShowToast>((text, tone = 'success') => {
@@ -29,26 +43,17 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   }, []);
 
   useEffect(() => {
-    if (!toast) return;
-    const timerId = setTimeout(() => setToast(null), DURATIONS_MS[toast.tone]);
-    return () => clearTimeout(timerId);
-  }, [toast]);
+    if (toast) return clock.startTimer(() => setToast(null), DURATIONS_MS[toast.tone]);
+  }, [clock, toast]);
 
-  const fill = { backgroundColor: colors.surfaceRaised, borderColor: colors.outlineStrong };
   return (
     <ToastContext value={showToast}>
       {children}
       {toast && (
         <View style={[styles.anchor, { top: insets.top + HEADER_CLEARANCE }]}>
-          <View role="status" style={[styles.toast, floating, fill]}>
-            <Icon
-              name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
-              color={toast.tone}
-            />
-            <Text variant="bodyStrong" style={styles.text}>
-              {toast.text}
-            </Text>
-          </View>
+          <ColorSchemeContext value={scheme === 'dark' ? 'light' : 'dark'}>
+            <ToastBubble {...toast} />
+          </ColorSchemeContext>
         </View>
       )}
     </ToastContext>
@@ -68,7 +73,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     maxWidth: 420,
-
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.sheet,

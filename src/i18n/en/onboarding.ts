@@ -35,7 +35,7 @@ export const onboarding = {
     },
     backgroundLocation: {
       title: 'Location “Always”',
-      purpose: 'Directions and speed off screen, only during a drive',
+      purpose: 'Directions and speed off screen, only while you drive',
       whenDenied: 'Off: directions and speed may pause off screen',
     },
     notifications: {

@@ -104,7 +104,7 @@ export const settings = {
       location: {
         title: 'Location',
         subtitle:
-          'Used for the map, directions and the figures on your video. It is used in the background only during a drive.',
+          'Used for the map, directions and the figures on your video. It is used in the background only during a drive or while a car is connected.',
       },
       network: {
         title: 'What leaves the phone',
