@@ -30,12 +30,19 @@ export async function buildRegion(
   { name, dataDate, readElements }: RegionSource,
   reportProgress: ReportProgress,
 ): Promise<Uint8Array> {
+  // With memory to spare, V8 keeps a finished stage's arrays and the peak grows by a third.
+  // The build commands run with --expose-gc for this.
+  function startStage(message: string): void {
+    reportProgress(message);
+    globalThis.gc?.();
+  }
+
   const sqlJs = await initSqlJs();
   const database = new sqlJs.Database();
   try {
-    const { bounds, edgeCount } = await writeRoadTables(readElements, database, reportProgress);
+    const { bounds, edgeCount } = await writeRoadTables(readElements, database, startStage);
     if (edgeCount === 0) throw new Error('the extract contains no drivable road');
-    const { placeCount } = await writePlaceTables(readElements, database, reportProgress);
+    const { placeCount } = await writePlaceTables(readElements, database, startStage);
     writeMetadata(database, { name, dataDate, bounds, edgeCount, placeCount });
     return database.export();
   } finally {

@@ -1,5 +1,6 @@
 import type { DirectionsRoute, RouteStep, SpeedLimitSpan } from '../../types/directions';
 import { createManeuver, listManeuvers } from './listManeuvers';
+import type { RoadClass } from './roadFormat';
 import type { RouteSegment, RouteTrace } from './traceRoute';
 import { getTrafficDelayFraction } from './trafficProfile';
 
@@ -11,6 +12,7 @@ interface RunningTotals {
 
 /** The lanes of a toll plaza often lack the toll tag, which does not make two stretches of one. */
 const MAX_TOLL_GAP_M = 200;
+const MAJOR_ROAD_CLASSES = new Set<RoadClass>(['motorway', 'trunk', 'primary']);
 
 export function getTypicalDurationS({ segments }: RouteTrace): number {
   return segments.reduce((sum, segment) => sum + segment.typicalDurationS, 0);
@@ -68,7 +70,7 @@ function listSpeedLimits(segments: RouteSegment[]): SpeedLimitSpan[] {
 function measureRoadLengthsM({ segments }: RouteTrace): Map<string, number> {
   const lengthsM = new Map<string, number>();
   segments.forEach(({ edge, lengthM }) => {
-    const isMajor = ['motorway', 'trunk', 'primary'].includes(edge.roadClass);
+    const isMajor = MAJOR_ROAD_CLASSES.has(edge.roadClass);
     const label = isMajor ? edge.ref || edge.name : edge.name || edge.ref;
     if (label) lengthsM.set(label, (lengthsM.get(label) ?? 0) + lengthM);
   });
