@@ -80,7 +80,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  // Narrower, so that two labels fit side by side on one line at 320 pt.
-  large: { minHeight: touchSize.driving, paddingHorizontal: spacing.md },
+  large: { minHeight: touchSize.driving },
   label: { flexShrink: 1 },
 });
