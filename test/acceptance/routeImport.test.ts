@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { sql } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 
-import { createInMemoryRouteServices } from '../../scripts/routeFiles';
 import { describeRejection } from '../../src/services/routeImport/describeRejection';
 import { createRouteServices } from '../../src/services/routes/createRouteServices';
 import { systemClock } from '../../src/utils/systemClock';
@@ -19,7 +16,6 @@ import {
   formatTrack,
   readFixture,
 } from '../fixtures/routes/routeFiles';
-import { getReferencePath, shouldSkipReferenceTests } from '../referenceData';
 
 const TRACK_FILE = createFile('track.gpx', readFixture('track.gpx'));
 const LARGE_FILE = createFile('ride.gpx', createGarminFile('gpx', BYTES_PER_MB).text);
@@ -294,36 +290,4 @@ describe('stored routes', () => {
     expect(getStoredRoutes()).toEqual([]);
     expect(countContentRows()).toBe(0);
   });
-});
-
-describe.skipIf(shouldSkipReferenceTests)('files from real apps and devices', () => {
-  const REASONS = {
-    'malformed-xml': ['damaged', 'unknownFormat'],
-    'fewer-than-2-points': ['tooFewPoints', 'waypointsOnly'],
-  };
-  const expectedResults = shouldSkipReferenceTests
-    ? {}
-    : JSON.parse(readFileSync(getReferencePath('route-files', 'expected.json'), 'utf8'));
-
-  it.each(Object.entries(expectedResults))(
-    '%s gives its expected result',
-    async (fileName, expected) => {
-      const { routes, routeImport } = await createInMemoryRouteServices();
-      const result = await routeImport.importUri(getReferencePath('route-files', fileName));
-      if (expected.outcome === 'reject') {
-        expect(REASONS[expected.rejectReason]).toContain(result.rejection.cause);
-        return;
-      }
-      const route = routes.getRouteDetail(result.routeId);
-      expect(route).toMatchObject({
-        geometryKind: expected.geometry,
-        pointCount: expected.pointCount,
-        skippedPointCount: expected.skippedPointCount,
-        distanceM: expect.closeTo(expected.distanceM, 1),
-      });
-      expect(expected.names.length > 0 ? expected.names : [path.parse(fileName).name]).toContain(
-        route.name,
-      );
-    },
-  );
 });

@@ -15,6 +15,7 @@ const TURN_KINDS = [
 ] as const;
 export type TurnKind = (typeof TURN_KINDS)[number];
 
+/** Region files store an index into this list, so it must not follow `MANEUVER_MODIFIERS`. */
 const MODIFIERS: ManeuverModifier[] = [
   'straight',
   'slightLeft',
